@@ -1,5 +1,6 @@
+/** @type {import('prettier').Config} */
 module.exports = {
-  arrowParens: 'avoid',
   singleQuote: true,
   trailingComma: 'all',
+  arrowParens: 'always',
 };
