@@ -1,5 +1,5 @@
 import type { PhotoFile } from '../models/photo';
-import type { CopySize } from '../models/resizedCopy';
+import { COPY_SIZES, type CopySize } from '../models/resizedCopy';
 import type { FileSystem } from '../services/DeviceServices';
 
 /**
@@ -53,6 +53,10 @@ export function resolveFileUri(
   return resolveLocation(fileSystem, { root: 'documents', path: fileUri });
 }
 
+export function getOriginalLocation({ fileUri }: PhotoFile): FileLocation {
+  return { root: 'documents', path: fileUri };
+}
+
 export function getPhotoFile(inspectionId: string, photoId: string): PhotoFile {
   const { path } = joinLocation(
     PHOTOS_DIRECTORY,
@@ -78,4 +82,19 @@ export function getSharedCopyDirectory(photo: PhotoFile): FileLocation {
 /** One directory a report, so that equal file names cannot collide. */
 export function getReportDirectory(reportId: string): FileLocation {
   return joinLocation(REPORTS_DIRECTORY, reportId);
+}
+
+export function listPhotoLocations(photo: PhotoFile): FileLocation[] {
+  return [
+    getOriginalLocation(photo),
+    ...Object.values(COPY_SIZES).map((size) => getCopyLocation(photo, size)),
+    getSharedCopyDirectory(photo),
+  ];
+}
+
+export function listInspectionLocations(inspectionId: string): FileLocation[] {
+  return [
+    joinLocation(PHOTOS_DIRECTORY, inspectionId),
+    joinLocation(COPIES_DIRECTORY, inspectionId),
+  ];
 }

@@ -20,7 +20,7 @@ export interface Application {
   getVersion(): string;
   hideSplashScreen(): Promise<void>;
   /** Writes a handled error to the local developer log. */
-  logError(error: unknown): void;
+  readonly logError: (error: unknown) => void;
 }
 
 export type CameraPermission = 'granted' | 'denied' | 'unavailable';
