@@ -1,0 +1,4 @@
+import { getCountry } from 'react-native-localize';
+import type { Locale } from '../DeviceServices';
+
+export const nativeLocale: Locale = { getCountryCode: getCountry };
