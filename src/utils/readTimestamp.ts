@@ -48,8 +48,9 @@ function getWallClockTime(date: Date, timeZone: string): number {
     minute: 'numeric',
     second: 'numeric',
   }).format(date);
-  const [month = NaN, day, year = NaN, hour, minute, second] = (
+  const [month = NaN, day, year = NaN, hour = NaN, minute, second] = (
     text.match(/\d+/g) ?? []
   ).map(Number);
-  return Date.UTC(year, month - 1, day, hour, minute, second);
+  // Hermes on Android treats 'h23' as 'h24' and prints 00:30 as 24:30.
+  return Date.UTC(year, month - 1, day, hour % 24, minute, second);
 }
