@@ -3,6 +3,9 @@ import { decodeLatin1, encodeLatin1 } from './latin1';
 export const EXIF_IDENTIFIER = 'Exif\0\0';
 export const UPRIGHT_ORIENTATION = 1;
 
+const ORIENTATIONS = [1, 2, 3, 4, 5, 6, 7, 8] as const;
+export type Orientation = (typeof ORIENTATIONS)[number];
+
 const ORIENTATION_TAG = 0x0112;
 const GPS_DIRECTORY_TAG = 0x8825;
 const TIFF_HEADER_BYTE_COUNT = 8;
@@ -10,8 +13,7 @@ const ENTRY_BYTE_COUNT = 12;
 const ENTRY_VALUE_OFFSET = 8;
 
 export interface ExifSummary {
-  /** 1 to 8. */
-  readonly orientation: number;
+  readonly orientation: Orientation;
   readonly hasGps: boolean;
 }
 
@@ -23,10 +25,11 @@ export interface PixelSize {
 /** Reads an APP1 `payload`. Entries that lie outside it are ignored. */
 export function parseExif(payload: Uint8Array): ExifSummary {
   const values = readFirstDirectory(payload.subarray(EXIF_IDENTIFIER.length));
-  const orientation = values.get(ORIENTATION_TAG) ?? UPRIGHT_ORIENTATION;
+  const orientation = ORIENTATIONS.find(
+    (value) => value === values.get(ORIENTATION_TAG),
+  );
   return {
-    orientation:
-      orientation >= 1 && orientation <= 8 ? orientation : UPRIGHT_ORIENTATION,
+    orientation: orientation ?? UPRIGHT_ORIENTATION,
     hasGps: values.has(GPS_DIRECTORY_TAG),
   };
 }
@@ -58,7 +61,7 @@ function readFirstDirectory(tiff: Uint8Array): Map<number, number> {
 }
 
 /** Returns a complete APP1 segment whose only tag is `orientation`. */
-export function createOrientationSegment(orientation: number): Uint8Array {
+export function createOrientationSegment(orientation: Orientation): Uint8Array {
   return Uint8Array.from([
     ...[0xff, 0xe1, 0, 34], // APP1 marker and segment length
     ...encodeLatin1(`${EXIF_IDENTIFIER}MM`), // Big-endian
@@ -74,7 +77,7 @@ export function createOrientationSegment(orientation: number): Uint8Array {
 export function getUprightSize(image: {
   readonly storedWidth: number;
   readonly storedHeight: number;
-  readonly orientation: number;
+  readonly orientation: Orientation;
 }): PixelSize {
   return image.orientation >= 5
     ? { width: image.storedHeight, height: image.storedWidth }

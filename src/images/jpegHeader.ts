@@ -1,7 +1,12 @@
 import type { FileSystem } from '../services/DeviceServices';
 import type { ByteRange } from './byteRanges';
 import { ByteReader } from './ByteReader';
-import { EXIF_IDENTIFIER, parseExif, UPRIGHT_ORIENTATION } from './exif';
+import {
+  EXIF_IDENTIFIER,
+  type Orientation,
+  parseExif,
+  UPRIGHT_ORIENTATION,
+} from './exif';
 import { decodeLatin1 } from './latin1';
 
 /** The second byte of each marker (ITU-T T.81, table B.1). */
@@ -42,8 +47,7 @@ interface Frame {
 export interface JpegHeader extends Frame {
   readonly path: string;
   readonly byteSize: number;
-  /** EXIF orientation, 1 to 8. */
-  readonly orientation: number;
+  readonly orientation: Orientation;
   readonly hasGps: boolean;
   /** The segments before the first scan that are not metadata. */
   readonly decodingSegments: readonly ByteRange[];
@@ -68,7 +72,7 @@ export async function readJpegHeader(
 
   const decodingSegments: ByteRange[] = [];
   let frame: Frame | null = null;
-  let orientation: number | null = null;
+  let orientation: Orientation | null = null;
   let hasGps = false;
   let startOffset = MARKER_BYTE_COUNT;
   for (;;) {
