@@ -19,7 +19,7 @@ export interface DeviceServices {
 export interface Application {
   getVersion(): string;
   hideSplashScreen(): Promise<void>;
-  /** Writes a handled error to the local developer log. */
+  /** Writes a handled error to the developer log, in debug builds only. */
   readonly logError: (error: unknown) => void;
 }
 
@@ -36,7 +36,10 @@ export interface Camera {
   /** Shows the system prompt if the system still allows one. */
   requestPermission(): Promise<CameraPermission>;
   openSettings(): Promise<void>;
-  /** Resolves as soon as the user confirms a shot. Calls must not overlap. */
+  /**
+   * Resolves as soon as a confirmed shot is encoded, and rejects if the camera
+   * fails. The file can be missing or invalid. Calls must not overlap.
+   */
   takePhoto(): Promise<CameraResult>;
 }
 
@@ -87,7 +90,10 @@ export interface FileSystem {
   computeSha256(path: string): Promise<string>;
   /** Returns null if the device gives no valid reading. */
   getFreeByteCount(): Promise<number | null>;
-  /** Deletes the output that the camera, resizer and renderer left behind. */
+  /**
+   * Deletes the output that the camera, resizer and renderer left behind,
+   * including that of a call in progress.
+   */
   deleteTemporaryFiles(): Promise<void>;
   /** Returns a URI that `Image` can load. */
   getImageUri(path: string): string;
@@ -129,7 +135,8 @@ export interface RenderRequest {
 export interface PdfRenderer {
   /**
    * Returns the path of a temporary PDF that the caller moves or deletes.
-   * An overlapping call rejects on Android. On iOS a call may never settle.
+   * An overlapping call rejects on Android. On iOS a call may never settle,
+   * and it resolves even if the file could not be written.
    */
   renderPdf(request: RenderRequest): Promise<string>;
 }
@@ -138,7 +145,11 @@ export type SharedMimeType = 'application/pdf' | 'image/jpeg';
 
 /** Both methods resolve when the user cancels. */
 export interface Sharing {
-  /** The recipient sees the file name of `path`. */
+  /**
+   * The recipient sees the file name of `path`, which must lie in the reports
+   * or the copies directory. On Android the recipient can read the file after
+   * this settles, and some recipients leave it pending.
+   */
   shareFile(path: string, mimeType: SharedMimeType): Promise<void>;
   printFile(path: string, jobName: string): Promise<void>;
 }
