@@ -2,6 +2,7 @@ import type { FileSystem } from '../services/DeviceServices';
 import { type ByteRange, mergeAdjacentRanges } from './byteRanges';
 import { ByteReader } from './ByteReader';
 import {
+  InvalidJpegError,
   isMarker,
   type JpegHeader,
   MARKER_BYTE_COUNT,
@@ -45,11 +46,11 @@ export async function endsWithEndOfImage(
 }
 
 /**
- * Returns the offset after the first image's end-of-image marker, or the file
- * size if there is none. Cameras append depth maps and video after it, with
- * metadata of their own. This decodes all scan data from base64, so it is slow.
+ * Returns the offset after the first image's end-of-image marker, and rejects
+ * if there is none. Cameras append depth maps and video after it, with metadata
+ * of their own. This decodes all scan data from base64, so it is slow.
  */
-export async function findImageEndOffset(
+export async function readImageEndOffset(
   fileSystem: FileSystem,
   { path, byteSize, scanOffset }: JpegHeader,
 ): Promise<number> {
@@ -75,7 +76,7 @@ export async function findImageEndOffset(
     }
     chunkOffset += Math.max(nextIndex, SEARCH_CHUNK_BYTE_COUNT);
   }
-  return byteSize;
+  throw new InvalidJpegError(path, 'no end-of-image marker');
 }
 
 /** In scan data, 0xFF also precedes a stuffed 0, a fill byte or a restart. */

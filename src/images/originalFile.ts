@@ -7,8 +7,9 @@ import { appendRanges } from './byteRanges';
 import { createOrientationSegment, getUprightSize } from './exif';
 import { findJpegHeader, type JpegHeader, readJpegHeader } from './jpegHeader';
 import {
-  findImageEndOffset,
+  endsWithEndOfImage,
   getImageDataRanges,
+  readImageEndOffset,
   START_OF_IMAGE,
 } from './jpegImageData';
 
@@ -19,7 +20,7 @@ export type OriginalStatus = 'intact' | 'changed' | 'missing';
 /**
  * Copies a camera file into storage and leaves `sourcePath` in place. The copy
  * is byte-identical unless the source carries GPS. Rejects with
- * `InvalidJpegError`, before writing anything, if the source is not a JPEG.
+ * `InvalidJpegError` if the source is not a complete JPEG.
  */
 export async function importOriginal(
   fileSystem: FileSystem,
@@ -27,6 +28,10 @@ export async function importOriginal(
   destinationPath: string,
 ): Promise<Pick<Photo, 'sha256' | 'width' | 'height'>> {
   const header = await readJpegHeader(fileSystem, sourcePath);
+  if (!(await endsWithEndOfImage(fileSystem, header))) {
+    // Rejects for a truncated file, and passes one that only has a trailer.
+    await readImageEndOffset(fileSystem, header);
+  }
   await createParentDirectory(fileSystem, destinationPath);
   if (header.hasGps) {
     await copyWithoutMetadata(fileSystem, header, destinationPath);
@@ -46,7 +51,7 @@ async function copyWithoutMetadata(
   header: JpegHeader,
   destinationPath: string,
 ): Promise<void> {
-  const endOffset = await findImageEndOffset(fileSystem, header);
+  const endOffset = await readImageEndOffset(fileSystem, header);
   const firstBytes = Uint8Array.of(
     ...START_OF_IMAGE,
     ...createOrientationSegment(header.orientation),

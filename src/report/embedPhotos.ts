@@ -1,6 +1,6 @@
 import { type JpegHeader, readJpegHeader } from '../images/jpegHeader';
 import {
-  findImageEndOffset,
+  readImageEndOffset,
   getImageDataRanges,
 } from '../images/jpegImageData';
 import { MAX_CONCURRENT_RESIZE_COUNT } from '../images/ResizedCopyCache';
@@ -125,6 +125,6 @@ async function readOriginalImage(
 ): Promise<EmbeddableImage> {
   const path = resolveFileUri(fileSystem, photo);
   const header = await readJpegHeader(fileSystem, path);
-  const endOffset = await findImageEndOffset(fileSystem, header);
+  const endOffset = await readImageEndOffset(fileSystem, header);
   return { header, ranges: getImageDataRanges(header, endOffset) };
 }

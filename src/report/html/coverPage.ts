@@ -10,10 +10,11 @@ import {
 import { collapseWhitespace, fitText, getLineHeight } from '../layout/textFit';
 import { type CoverFact, listCoverFacts } from './coverFacts';
 import {
+  createGap,
+  createParagraph,
   getFontStyle,
   type Markup,
   markup,
-  renderParagraph,
   stackBlocks,
   type TextBlock,
 } from './markup';
@@ -28,6 +29,7 @@ interface Density {
 
 /** The cover takes the first density at which it fits on one page. */
 const DENSITIES: readonly Density[] = [
+  { fontSize: 14, rowPadding: 9, sectionGap: 44, maxTitleHeight: 112 },
   { fontSize: 14, rowPadding: 8, sectionGap: 32, maxTitleHeight: 112 },
   { fontSize: 14, rowPadding: 6, sectionGap: 24, maxTitleHeight: 96 },
   { fontSize: 13, rowPadding: 4, sectionGap: 20, maxTitleHeight: 84 },
@@ -42,7 +44,7 @@ const MAX_DENSITY: Density = {
   maxTitleHeight: 60,
 };
 
-const TITLE_FONT_SIZE = 38;
+const TITLE_FONT_SIZE = 40;
 const LABEL_WIDTH_EM = 9.5;
 const ROW_BORDER_WIDTH = 1;
 /** From the signature lines to the footer. */
@@ -50,10 +52,10 @@ const SIGNATURE_LABEL_HEIGHT = 56;
 /** The blank space above the signature lines. */
 const SIGNATURE_HEIGHT = 48;
 
-const LOGO = markup`<svg width="28" height="28" viewBox="0 0 28 28" fill="none" stroke="${palette.text}" stroke-linecap="round" stroke-linejoin="round">
-  <path stroke-width="2.2" d="M2 8V5.5A3.5 3.5 0 0 1 5.5 2H8M20 2h2.5A3.5 3.5 0 0 1 26 5.5V8M26 20v2.5a3.5 3.5 0 0 1-3.5 3.5H20M8 26H5.5A3.5 3.5 0 0 1 2 22.5V20"/>
-  <circle cx="14" cy="14" r="7.5" fill="${palette.primary}" stroke="none"/>
-  <path stroke-width="1.7" d="M14 10v4.3l2.8 1.7"/>
+const LOGO = markup`<svg width="28" height="28" viewBox="0 0 100 100" fill="none" stroke="${palette.text}" stroke-linecap="round" stroke-linejoin="round">
+  <path stroke-width="8" d="M4 27V18A14 14 0 0 1 18 4H27M73 4H82A14 14 0 0 1 96 18V27M96 73V82A14 14 0 0 1 82 96H73M27 96H18A14 14 0 0 1 4 82V73"/>
+  <circle cx="50" cy="50" r="28" fill="${palette.primary}" stroke="none"/>
+  <path stroke-width="6.5" d="M50 35.5V50.5L60 57"/>
 </svg>`;
 
 export function createCoverPage(content: ReportContent): Markup {
@@ -94,10 +96,6 @@ function fitSummary(content: ReportContent, maxHeight: number): TextBlock {
   return createSummary(MAX_DENSITY);
 }
 
-function createGap(height: number): TextBlock {
-  return { content: markup`<div style="height:${height}px"></div>`, height };
-}
-
 function createTitle(
   { source: { inspection }, paper }: ReportContent,
   { fontSize, maxTitleHeight }: Density,
@@ -112,10 +110,10 @@ function createTitle(
     { fontSize: fontSize + 2 },
     width,
   );
-  return {
-    content: markup`${renderParagraph(title, 'serif')}${renderParagraph(subtitle, 'secondary')}`,
-    height: title.height + subtitle.height,
-  };
+  return stackBlocks([
+    createParagraph(title, 'serif'),
+    createParagraph(subtitle, 'secondary'),
+  ]);
 }
 
 function createRow(

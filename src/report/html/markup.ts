@@ -47,12 +47,15 @@ export function getFontStyle(fontSize: number): string {
 }
 
 /** `bdi` gives right-to-left text its own direction, apart from the page's. */
-export function renderParagraph(
-  { text, fontSize, isBold }: FittedText,
+export function createParagraph(
+  { text, fontSize, isBold, height }: FittedText,
   className = '',
-): Markup {
+): TextBlock {
   const style = `${getFontStyle(fontSize)};font-weight:${isBold ? 700 : 400}`;
-  return markup`<p class="${className}" style="${style}"><bdi>${text}</bdi></p>`;
+  return {
+    content: markup`<p class="${className}" style="${style}"><bdi>${text}</bdi></p>`,
+    height,
+  };
 }
 
 export function stackBlocks(blocks: readonly TextBlock[]): TextBlock {
@@ -60,4 +63,8 @@ export function stackBlocks(blocks: readonly TextBlock[]): TextBlock {
     content: markup`${blocks.map(({ content }) => content)}`,
     height: blocks.reduce((sum, { height }) => sum + height, 0),
   };
+}
+
+export function createGap(height: number): TextBlock {
+  return { content: markup`<div style="height:${height}px"></div>`, height };
 }

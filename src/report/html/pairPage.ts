@@ -25,7 +25,6 @@ const HEADING_FONT_SIZE = 16;
 const LABEL_FONT_SIZE = 20;
 const TIMESTAMP_FONT_SIZES = { row: 13, column: 18 };
 const DESCRIPTION_FONT_SIZE = 13;
-const DESCRIPTION_GAP = 4;
 const PAIR_TOP = getFrameTop(BODY_TOP + getLineHeight(HEADING_FONT_SIZE));
 const PAIR_GAP = 14;
 /** Just wide enough for a timestamp with its offset. */
@@ -149,8 +148,7 @@ function createHalfText(
   const headerHeight =
     getLineHeight(LABEL_FONT_SIZE) +
     getLineHeight(timestampFontSize) +
-    (badges.length > 0 ? BADGE_ROW_HEIGHT : 0) +
-    DESCRIPTION_GAP;
+    (badges.length > 0 ? BADGE_ROW_HEIGHT : 0);
   const description = createDescription(content, photo, {
     tipText,
     fontSize: DESCRIPTION_FONT_SIZE,
@@ -163,7 +161,7 @@ function createHalfText(
         <h3 class="serif" style="${getFontStyle(LABEL_FONT_SIZE)}">${label}</h3>
         <p class="time" style="${getFontStyle(timestampFontSize)}">${formatCaptureTime(photo, content.showOffset)}</p>
         ${badges.length > 0 && markup`<div class="badges">${badges}</div>`}
-        <div style="padding-top:${DESCRIPTION_GAP}px">${description.content}</div>
+        ${description.content}
       </div>`,
     height: headerHeight + description.height,
   };

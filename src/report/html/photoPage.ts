@@ -18,7 +18,7 @@ import {
 import type { PageBody, ReportContent } from './reportContent';
 
 const TIMESTAMP_FONT_SIZE = 26;
-const DESCRIPTION_FONT_SIZE = 14;
+const DESCRIPTION_FONT_SIZE = 15;
 
 /** One photo under its timestamp. The frame starts where the text ends. */
 export function createPhotoPage(

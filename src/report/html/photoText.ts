@@ -2,8 +2,17 @@ import { findTip } from '../../data/tipCatalog';
 import { getCaptureTimestamp, type Photo } from '../../models/photo';
 import { formatReportTimestamp } from '../../utils/timestampFormat';
 import { fitText } from '../layout/textFit';
-import { type Markup, markup, renderParagraph, type TextBlock } from './markup';
+import {
+  createGap,
+  createParagraph,
+  type Markup,
+  markup,
+  stackBlocks,
+  type TextBlock,
+} from './markup';
 import type { ReportContent } from './reportContent';
+
+const PARAGRAPH_GAP = 3;
 
 export function formatCaptureTime(photo: Photo, showOffset: boolean): string {
   return formatReportTimestamp(getCaptureTimestamp(photo), showOffset);
@@ -36,17 +45,19 @@ export function createDescription(
     readonly maxHeight: number;
   },
 ): TextBlock {
-  const paragraphs: Markup[] = [];
-  let height = 0;
+  let description = stackBlocks([]);
   const addParagraph = (
     text: string,
     isBold: boolean,
     className = '',
   ): void => {
     const style = { fontSize: box.fontSize, isBold };
-    const fitted = fitText(text, style, box.width, box.maxHeight - height);
-    paragraphs.push(renderParagraph(fitted, className));
-    height += fitted.height;
+    const maxHeight = box.maxHeight - description.height - PARAGRAPH_GAP;
+    description = stackBlocks([
+      description,
+      createGap(PARAGRAPH_GAP),
+      createParagraph(fitText(text, style, box.width, maxHeight), className),
+    ]);
   };
 
   if (changedPhotos.has(photo)) {
@@ -58,5 +69,5 @@ export function createDescription(
   if (options.includeCaptions && photo.caption !== null) {
     addParagraph(photo.caption, false);
   }
-  return { content: markup`${paragraphs}`, height };
+  return description;
 }
