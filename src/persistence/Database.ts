@@ -98,11 +98,11 @@ export class Database {
     this.photoLists.delete(inspectionId);
   }
 
-  /** Lists the `photos/` and `corrupt/` keys. */
-  async listNestedKeys(): Promise<DeletionTarget[]> {
+  /** Lists the `photos/` and `corrupt/` keys that start with `prefix`. */
+  async listNestedKeys(prefix = ''): Promise<DeletionTarget[]> {
     const keys = await this.storage.getAllKeys();
     return keys
-      .filter((key) => key.includes('/'))
+      .filter((key) => key.includes('/') && key.startsWith(prefix))
       .map((path) => ({ root: 'storage', path }));
   }
 

@@ -12,6 +12,11 @@ interface Write {
   readonly invalidText: string | null;
 }
 
+/** The start of every key that preserves an invalid value of `key`. */
+export function getCorruptKeyPrefix(key: string): string {
+  return `corrupt/${key}/`;
+}
+
 /** Collects changes to several keys and commits all of them or none. */
 export class Transaction {
   private readonly writes = new Map<StoredValue<unknown>, Write>();
@@ -52,7 +57,7 @@ export class Transaction {
       entries[key] = serializeValue(key, value);
       if (invalidText !== null) {
         const time = new Date(clock.getEpochMilliseconds()).toISOString();
-        entries[`corrupt/${key}/${time}`] = invalidText;
+        entries[`${getCorruptKeyPrefix(key)}${time}`] = invalidText;
       }
     }
     await storage.multiSet(entries);

@@ -11,10 +11,11 @@ import { assertAcceptsPhoto, requireInspection } from './inspectionRules';
 import { assertValidLinks } from './photoRules';
 import { RefusedActionError } from './RefusedActionError';
 import {
-  persistShot,
+  commitShot,
   releasePhotoFile,
   reservePhotoFile,
   type Shot,
+  storeOriginal,
 } from './shotPersistence';
 import type { StoreDependencies } from './StoreDependencies';
 import { userMessages } from './userMessages';
@@ -159,6 +160,7 @@ export class CaptureStore {
         baselinePhotoId,
         temporaryPath,
         timestamp,
+        original: null,
       });
     }
 
@@ -174,9 +176,12 @@ export class CaptureStore {
   private async saveShot(shot: Shot): Promise<Photo | null> {
     const { database, services, toasts } = this.dependencies;
     this.setState({ status: 'saving' });
+    // A retry reuses a stored original: the camera's file may be purged by then.
+    let { original } = shot;
     let photo: Photo;
     try {
-      photo = await persistShot(this.dependencies, shot);
+      original ??= await storeOriginal(this.dependencies, shot);
+      photo = await commitShot(this.dependencies, shot, original);
     } catch (error) {
       const isPermanent =
         error instanceof RefusedActionError ||
@@ -186,7 +191,7 @@ export class CaptureStore {
         await this.discardShot(shot);
       } else {
         services.application.logError(error);
-        this.setState({ status: 'unsaved', shot });
+        this.setState({ status: 'unsaved', shot: { ...shot, original } });
       }
       return null;
     }
@@ -203,8 +208,8 @@ export class CaptureStore {
 
   private async discardShot(shot: Shot): Promise<void> {
     this.setState({ status: 'saving' });
-    await releasePhotoFile(this.dependencies, shot.photoFile);
     await this.deleteTemporaryFile(shot);
+    await releasePhotoFile(this.dependencies, shot.photoFile);
     this.setState({ status: 'idle' });
   }
 

@@ -53,7 +53,11 @@ export class DeviceStore {
         transaction.overwrite(database.reports, []);
         transaction.overwrite(database.settings, DEFAULT_SETTINGS);
         transaction.overwrite(database.pendingCapture, null);
-        transaction.overwrite(database.pendingDeletions, []);
+        // Keeps the entries of a capture or report that is still running.
+        transaction.overwrite(
+          database.pendingDeletions,
+          database.pendingDeletions.value,
+        );
         return [
           ...(await this.listDataDirectoryEntries()),
           ...(await database.listNestedKeys()),

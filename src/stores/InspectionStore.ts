@@ -10,6 +10,7 @@ import {
   getReportDirectory,
   listInspectionLocations,
 } from '../persistence/fileLocations';
+import { getCorruptKeyPrefix } from '../persistence/Transaction';
 import { readTimestamp } from '../utils/readTimestamp';
 import { sortNewestFirst } from '../utils/sortNewestFirst';
 import { createSearchMatcher } from '../utils/textSearch';
@@ -110,34 +111,33 @@ export class InspectionStore {
   }
 
   /** Also deletes its photos and reports. Its follow-ups are kept. */
-  async deleteInspection(inspectionId: string): Promise<boolean> {
+  deleteInspection(inspectionId: string): Promise<boolean> {
     const { database } = this.dependencies;
-    const isDeleted = await commitDeletion(
-      this.dependencies,
-      async (transaction) => {
-        const reports = await transaction.read(database.reports);
-        const ownReports = reports.filter(
-          (report) => report.inspectionId === inspectionId,
-        );
-        await transaction.update(database.reports, () =>
-          reports.filter((report) => !ownReports.includes(report)),
-        );
-        await transaction.update(database.inspections, (inspections) =>
-          inspections.filter(({ id }) => id !== inspectionId),
-        );
-        const { key: photoListKey } = database.getPhotoList(inspectionId);
-        const keys = await database.listNestedKeys();
-        return [
-          ...listInspectionLocations(inspectionId),
-          ...ownReports.map(({ id }) => getReportDirectory(id)),
-          ...keys.filter(({ path }) => path.includes(photoListKey)),
-        ];
-      },
-    );
-    if (isDeleted) {
-      database.evictPhotoList(inspectionId);
-    }
-    return isDeleted;
+    return commitDeletion(this.dependencies, async (transaction) => {
+      const inspections = await transaction.read(database.inspections);
+      if (!inspections.some(({ id }) => id === inspectionId)) {
+        return [];
+      }
+      await transaction.update(database.inspections, () =>
+        inspections.filter(({ id }) => id !== inspectionId),
+      );
+      const reports = await transaction.read(database.reports);
+      const ownReports = reports.filter(
+        (report) => report.inspectionId === inspectionId,
+      );
+      await transaction.update(database.reports, () =>
+        reports.filter((report) => !ownReports.includes(report)),
+      );
+      // Emptied in this commit, because removing the key afterwards can fail.
+      const photoList = database.getPhotoList(inspectionId);
+      transaction.overwrite(photoList, []);
+      return [
+        ...listInspectionLocations(inspectionId),
+        ...ownReports.map(({ id }) => getReportDirectory(id)),
+        { root: 'storage', path: photoList.key },
+        ...(await database.listNestedKeys(getCorruptKeyPrefix(photoList.key))),
+      ];
+    });
   }
 
   private get records(): readonly Inspection[] {

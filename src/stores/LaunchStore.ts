@@ -85,17 +85,22 @@ export class LaunchStore {
   /** Ends before the first screen shows, so it cannot overlap a new capture. */
   private async finishPendingWork(): Promise<void> {
     const { database, deletions, services } = this.dependencies;
-    const pendingCapture = database.pendingCapture.value;
-    if (pendingCapture) {
-      runInAction(() => {
-        this.interruptedInspectionId = pendingCapture.inspectionId;
-      });
-      await clearPendingCapture(this.dependencies);
-    }
-    await deletions.run(database.pendingDeletions.value);
+    // Deletions come first, because on a full disk no commit can succeed.
     await services.fileSystem
       .deleteTemporaryFiles()
       .catch(services.application.logError);
+    await deletions.run(database.pendingDeletions.value);
+
+    const pendingCapture = database.pendingCapture.value;
+    if (pendingCapture && database.inspections.status === 'loaded') {
+      const inspection = database.inspections.value.find(
+        ({ id }) => id === pendingCapture.inspectionId,
+      );
+      await clearPendingCapture(this.dependencies);
+      runInAction(() => {
+        this.interruptedInspectionId = inspection?.id ?? null;
+      });
+    }
   }
 
   private async loadValues(values: StoredValue<unknown>[]): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Settings } from '../models/settings';
+import { type Settings, settingsSchema } from '../models/settings';
 import { commitChange } from './commitChange';
 import type { StoreDependencies } from './StoreDependencies';
 
@@ -11,10 +11,9 @@ export class PreferenceStore {
 
   updateSettings(change: Partial<Settings>): Promise<boolean> {
     return commitChange(this.dependencies, (transaction) =>
-      transaction.update(this.dependencies.database.settings, (settings) => ({
-        ...settings,
-        ...change,
-      })),
+      transaction.update(this.dependencies.database.settings, (settings) =>
+        settingsSchema.parse({ ...settings, ...change }),
+      ),
     );
   }
 }

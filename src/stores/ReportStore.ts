@@ -76,8 +76,13 @@ export class ReportStore {
   }
 
   deleteReport(reportId: string): Promise<boolean> {
+    const { database } = this.dependencies;
     return commitDeletion(this.dependencies, async (transaction) => {
-      await transaction.update(this.dependencies.database.reports, (reports) =>
+      const reports = await transaction.read(database.reports);
+      if (!reports.some(({ id }) => id === reportId)) {
+        return [];
+      }
+      await transaction.update(database.reports, () =>
         reports.filter(({ id }) => id !== reportId),
       );
       return [getReportDirectory(reportId)];

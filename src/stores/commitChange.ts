@@ -28,7 +28,9 @@ export async function commitDeletion(
   let targets: DeletionTarget[] = [];
   const isCommitted = await commitChange(dependencies, async (transaction) => {
     targets = await removeRecords(transaction);
-    await dependencies.deletions.schedule(transaction, targets);
+    if (targets.length > 0) {
+      await dependencies.deletions.schedule(transaction, targets);
+    }
   });
   if (isCommitted) {
     await dependencies.deletions.run(targets);

@@ -8,7 +8,10 @@ export function assertValidLinks(
   inspections: readonly Inspection[],
   { tipId, baselinePhotoId }: PhotoAnnotation,
 ): void {
-  if (tipId && findTip(tipId)?.inspectionType !== inspection.type) {
+  if (
+    typeof tipId === 'string' &&
+    findTip(tipId)?.inspectionType !== inspection.type
+  ) {
     throw new RangeError(
       `tipId "${tipId}" is not a tip of type "${inspection.type}".`,
     );
@@ -16,7 +19,10 @@ export function assertValidLinks(
   const baseline = inspections.find(
     ({ id }) => id === inspection.baselineInspectionId,
   );
-  if (baselinePhotoId && !baseline?.photoIds.includes(baselinePhotoId)) {
+  if (
+    typeof baselinePhotoId === 'string' &&
+    !baseline?.photoIds.includes(baselinePhotoId)
+  ) {
     throw new RangeError(
       `baselinePhotoId ${baselinePhotoId} is not in the baseline inspection.`,
     );

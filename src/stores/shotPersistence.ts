@@ -9,8 +9,16 @@ import {
   resolveFileUri,
 } from '../persistence/fileLocations';
 import { deleteIfExists } from '../persistence/fileOperations';
-import { assertAcceptsPhoto, updateInspection } from './inspectionRules';
+import {
+  assertAcceptsPhoto,
+  requireInspection,
+  updateInspection,
+} from './inspectionRules';
+import { RefusedActionError } from './RefusedActionError';
 import type { StoreDependencies } from './StoreDependencies';
+import { userMessages } from './userMessages';
+
+type StoredOriginal = Pick<Photo, 'sha256' | 'width' | 'height'>;
 
 /** A confirmed shot that has no record yet. */
 export interface Shot {
@@ -19,6 +27,8 @@ export interface Shot {
   readonly baselinePhotoId: string | null;
   readonly temporaryPath: string;
   readonly timestamp: Timestamp;
+  /** Null until the file is complete in the documents directory. */
+  readonly original: StoredOriginal | null;
 }
 
 /** Records that the camera is about to open, and where the photo will go. */
@@ -28,6 +38,8 @@ export async function reservePhotoFile(
 ): Promise<PhotoFile> {
   const photoFile = getPhotoFile(inspectionId, createUuid());
   await database.runTransaction(async (transaction) => {
+    const inspections = await transaction.read(database.inspections);
+    assertAcceptsPhoto(requireInspection(inspections, inspectionId));
     // Reading now reveals an unreadable key before the user takes the shot.
     await transaction.read(database.getPhotoList(inspectionId));
     await transaction.update(database.pendingCapture, () => ({ inspectionId }));
@@ -41,8 +53,8 @@ export async function releasePhotoFile(
   dependencies: StoreDependencies,
   photoFile: PhotoFile,
 ): Promise<void> {
-  await clearPendingCapture(dependencies);
   await dependencies.deletions.run([getOriginalLocation(photoFile)]);
+  await clearPendingCapture(dependencies);
 }
 
 /** Never rejects. */
@@ -57,19 +69,28 @@ export function clearPendingCapture({
     .catch(services.application.logError);
 }
 
-/** Stores the original and commits its record. Safe to retry after failure. */
-export async function persistShot(
-  { database, deletions, services: { fileSystem } }: StoreDependencies,
-  { photoFile, tipId, baselinePhotoId, temporaryPath, timestamp }: Shot,
-): Promise<Photo> {
+/** Copies the camera's file, replacing what a failed attempt left behind. */
+export async function storeOriginal(
+  { services: { fileSystem } }: StoreDependencies,
+  { photoFile, temporaryPath }: Shot,
+): Promise<StoredOriginal> {
+  if (!(await fileSystem.exists(temporaryPath))) {
+    throw new RefusedActionError(
+      `The camera's file ${temporaryPath} does not exist.`,
+      userMessages.cameraFailed,
+    );
+  }
   const originalPath = resolveFileUri(fileSystem, photoFile);
   await deleteIfExists(fileSystem, originalPath);
-  const original = await importOriginal(
-    fileSystem,
-    temporaryPath,
-    originalPath,
-  );
+  return importOriginal(fileSystem, temporaryPath, originalPath);
+}
 
+/** Adds the shot's record. Safe to retry after a failure. */
+export function commitShot(
+  { database, deletions }: StoreDependencies,
+  { photoFile, tipId, baselinePhotoId, timestamp }: Shot,
+  original: StoredOriginal,
+): Promise<Photo> {
   return database.runTransaction(async (transaction) => {
     const { id, inspectionId } = photoFile;
     const inspection = await updateInspection(
