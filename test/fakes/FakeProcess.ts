@@ -68,7 +68,7 @@ export class FakeProcess {
     if (!this.isAlive) {
       return hang();
     }
-    const { calls, clock, disk, faults, secondsPerCall } = this.device;
+    const { calls, clock, disk, faults } = this.device;
     calls.push(call);
     const fault = faults.takeFault(call);
     // A native call never takes effect in the caller's own turn.
@@ -76,7 +76,7 @@ export class FakeProcess {
     if (!this.isAlive) {
       return hang();
     }
-    clock.advanceSeconds(secondsPerCall);
+    clock.advanceSeconds(this.device.secondsPerCall);
     if (!fault || fault.kind === 'hold') {
       return operation();
     }

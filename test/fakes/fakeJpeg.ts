@@ -1,11 +1,13 @@
-import { createOrientationSegment } from '../../src/images/exif';
+import {
+  createOrientationSegment,
+  type Orientation,
+} from '../../src/images/exif';
 
 export interface JpegOptions {
   /** Pixel dimensions as stored, before `orientation` is applied. */
   readonly width?: number;
   readonly height?: number;
-  /** EXIF orientation, 1 to 8. */
-  readonly orientation?: number;
+  readonly orientation?: Orientation;
   readonly hasGps?: boolean;
 }
 

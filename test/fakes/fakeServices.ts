@@ -23,7 +23,9 @@ export function createFakeServices(
       getVersion: () => '1.0.0',
       hideSplashScreen: createCall('application.hideSplashScreen', () => {}),
       logError: (error) => {
-        device.loggedErrors.push(error);
+        if (appProcess.isAlive) {
+          device.loggedErrors.push(error);
+        }
       },
     },
     camera: {

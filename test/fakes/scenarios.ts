@@ -31,6 +31,16 @@ export async function launchStores(
   return { ...stores, device, deviceStore: stores.device };
 }
 
+/** Launches the stores on a new device and creates a vehicle inspection. */
+export async function launchWithInspection(): Promise<{
+  app: TestApp;
+  device: FakeDevice;
+  inspectionId: string;
+}> {
+  const app = await launchStores();
+  return { app, device: app.device, inspectionId: await createInspection(app) };
+}
+
 /** Returns the new id. Like the other helpers here, it throws on failure. */
 export async function createInspection(
   app: TestApp,
@@ -88,6 +98,11 @@ export async function readPhotos(
 ): Promise<readonly Photo[]> {
   await app.photos.loadPhotos(inspectionId);
   return app.photos.getPhotos(inspectionId);
+}
+
+/** Returns the HTML of each page of the latest report, the cover first. */
+export function getReportPages(device: FakeDevice): string[] {
+  return device.renderRequests.at(-1)?.html.split('<section').slice(1) ?? [];
 }
 
 function throwLastError({ device }: TestApp, actionName: string): never {
