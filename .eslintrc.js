@@ -138,6 +138,18 @@ module.exports = {
       },
     },
     {
+      files: ['src/**/*.tsx'],
+      rules: {
+        // MobX names a component with `const Name = observer(function Name)`.
+        '@typescript-eslint/no-shadow': 'off',
+        // React Navigation takes header buttons as render functions.
+        'react/no-unstable-nested-components': [
+          'error',
+          { allowAsProps: true },
+        ],
+      },
+    },
+    {
       files: ['src/services/native/**'],
       rules: {
         'no-restricted-imports': [

@@ -11,3 +11,9 @@ export const radius = {
 
 export const BUTTON_HEIGHT = 52;
 export const MIN_TOUCH_SIZE = 44;
+
+export const PRESSED_OPACITY = 0.6;
+export const DISABLED_OPACITY = 0.4;
+
+/** Reanimated skips the animation when the system's Reduce Motion is on. */
+export const ANIMATION_TIMING = { duration: 180 };

@@ -22,6 +22,9 @@ export const lightPalette = {
   /** 85% opaque, because it lies over photos. */
   timestampContainer: '#16130FD9',
   photoBackdrop: '#16130F',
+  thumb: '#FFFFFF',
+  diagramCovered: '#C3DBCC',
+  diagramCurrent: '#FFD3B0',
   scrim: '#16130F85',
 };
 
@@ -46,5 +49,7 @@ export const darkPalette: Palette = {
   inverseSurface: '#F3EEE6',
   onInverseSurface: '#221E1A',
   photoBackdrop: '#0F0D0B',
+  diagramCovered: '#37594A',
+  diagramCurrent: '#7A4522',
   scrim: '#000000A6',
 };

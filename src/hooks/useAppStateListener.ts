@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `listener` when the app enters or leaves the foreground. */
+export function useAppStateListener(
+  listener: (isActive: boolean) => void,
+): void {
+  const handleChange = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      handleChange(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+}

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, useLayoutEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { ButtonRow } from '../../components/ButtonRow';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { ScrollingContent } from '../../components/ScrollingContent';
+import { SwipePager } from '../../components/SwipePager';
+import { Typography } from '../../components/Typography';
+import { findTip } from '../../data/tipCatalog';
+import { useAppStores } from '../../hooks/useAppStores';
+import { usePhotoPaging } from '../../hooks/usePhotoPaging';
+import { getCaptureTimestamp, type Photo } from '../../models/photo';
+import type { StackNavigation } from '../../navigation/routes';
+import { space } from '../../theme/metrics';
+import { formatElapsedTime } from '../../utils/elapsedTimeFormat';
+import { formatScreenTimestamp } from '../../utils/timestampFormat';
+import { PairHalf } from './PairHalf';
+
+/** The height of the header, the description and the footer together. */
+const RESERVED_HEIGHT = 280;
+const MIN_PAGER_HEIGHT = 330;
+
+interface PairViewerProps {
+  readonly retakes: readonly Photo[];
+  readonly baselinePhotos: readonly Photo[];
+  readonly initialPhotoId: string | undefined;
+}
+
+export const PairViewer = observer(function PairViewer({
+  retakes,
+  baselinePhotos,
+  initialPhotoId,
+}: PairViewerProps): ReactElement {
+  const navigation = useNavigation<StackNavigation>();
+  const { photos, preferences } = useAppStores();
+  const { height } = useWindowDimensions();
+  const { photo, index, setIndex } = usePhotoPaging(retakes, initialPhotoId);
+  const title = `Compare · ${index + 1} of ${retakes.length}`;
+
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  if (!photo) {
+    return <ScreenFrame />;
+  }
+  const findBaselinePhoto = (retake: Photo): Photo | undefined =>
+    baselinePhotos.find(({ id }) => id === retake.baselinePhotoId);
+  const baselinePhoto = findBaselinePhoto(photo);
+  const [before, after] = [baselinePhoto, photo].map((half) =>
+    half
+      ? formatScreenTimestamp(getCaptureTimestamp(half), preferences.settings)
+      : 'no longer available',
+  );
+  const tip = findTip(photo.tipId);
+  const isLast = index === retakes.length - 1;
+
+  return (
+    <ScreenFrame
+      footer={
+        <ButtonRow>
+          <ActionButton
+            label={photo.isDamage ? 'Unmark damage' : 'Mark as damage'}
+            appearance={photo.isDamage ? 'dangerOutline' : 'outline'}
+            onPress={() =>
+              photos.annotatePhoto(photo, { isDamage: !photo.isDamage })
+            }
+          />
+          <ActionButton
+            label={isLast ? 'Done' : 'Next photo'}
+            onPress={() => (isLast ? navigation.goBack() : setIndex(index + 1))}
+          />
+        </ButtonRow>
+      }
+    >
+      <ScrollingContent style={styles.content}>
+        <SwipePager
+          items={retakes}
+          index={index}
+          onIndexChange={setIndex}
+          height={Math.max(MIN_PAGER_HEIGHT, height - RESERVED_HEIGHT)}
+          label={`Before ${before}, after ${after}`}
+          renderItem={(retake, isActive) => (
+            <View style={styles.pair}>
+              <PairHalf
+                label="Before"
+                photo={findBaselinePhoto(retake)}
+                isActive={isActive}
+              />
+              <PairHalf label="After" photo={retake} isActive={isActive} />
+            </View>
+          )}
+        />
+        <View style={styles.description}>
+          {tip && <Typography variant="bodyStrong">{tip.text}</Typography>}
+          {baselinePhoto && (
+            <Typography variant="detail" color="textSecondary">
+              {formatElapsedTime(
+                getCaptureTimestamp(baselinePhoto),
+                getCaptureTimestamp(photo),
+              )}
+            </Typography>
+          )}
+          {photo.caption !== null && (
+            <Typography variant="detail">{photo.caption}</Typography>
+          )}
+        </View>
+      </ScrollingContent>
+    </ScreenFrame>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, paddingHorizontal: 0, paddingTop: 0 },
+  pair: { flex: 1, gap: space.sm, paddingHorizontal: space.lg },
+  description: { gap: 2, paddingHorizontal: space.lg },
+});
