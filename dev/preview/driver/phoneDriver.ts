@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { cp, readFile } from 'node:fs/promises';
+import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 import type { PreviewControls } from '../PreviewControls';
@@ -16,7 +16,8 @@ export type RemoteControls = {
 
 export interface SharedFile {
   readonly fileName: string;
-  readonly bytes: Buffer;
+  /** The download, which is deleted when the phone closes. */
+  readonly path: string;
 }
 
 export interface PhoneOptions extends BrowserContextOptions {
@@ -77,7 +78,7 @@ async function saveSharedFile(page: Page): Promise<SharedFile> {
   ]);
   return {
     fileName: download.suggestedFilename(),
-    bytes: await readFile(await download.path()),
+    path: await download.path(),
   };
 }
 
