@@ -46,4 +46,5 @@ test('a value that Android could not read back is never written', async () => {
 
   expect(await app.photos.annotatePhoto(photo, { caption })).toBe(false);
   expect(device.countCalls('storage.multiSet')).toBe(0);
+  expect(String(device.loggedErrors[0])).toContain('exceeds 2000000 bytes');
 });
