@@ -38,7 +38,7 @@ export function DeletionDialog({
       {comparisonWarning !== null && (
         <Notice
           tone="accent"
-          icon="git-compare-outline"
+          icon="copy-outline"
           title="The comparison will be lost"
           message={comparisonWarning}
         />

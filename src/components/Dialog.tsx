@@ -99,7 +99,7 @@ export function Dialog({
                 {message}
               </Typography>
             )}
-            {children}
+            {children && <View style={styles.children}>{children}</View>}
           </ScrollView>
           {list}
           <View style={styles.actions}>{actions}</View>
@@ -123,5 +123,6 @@ const styles = StyleSheet.create({
   shrinkingBody: { flexGrow: 0, flexShrink: 1 },
   content: { gap: space.sm, paddingHorizontal: DIALOG_PADDING },
   icon: { alignItems: 'center', marginVertical: space.xs },
+  children: { marginTop: space.sm },
   actions: { gap: space.sm, paddingHorizontal: DIALOG_PADDING },
 });

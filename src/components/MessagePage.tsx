@@ -26,7 +26,12 @@ export function MessagePage({
       <View aria-hidden style={styles.illustration}>
         {illustration}
       </View>
-      <Typography role="heading" variant="title" isCentered style={styles.text}>
+      <Typography
+        role="heading"
+        variant="title"
+        isCentered
+        style={[styles.text, styles.title]}
+      >
         {title}
       </Typography>
       <Typography color="textSecondary" isCentered style={styles.text}>
@@ -48,5 +53,6 @@ const styles = StyleSheet.create({
   },
   illustration: { alignItems: 'center', marginBottom: space.md },
   text: { flexShrink: 0 },
+  title: { paddingHorizontal: space.xl },
   actions: { gap: space.md, marginTop: space.md },
 });

@@ -15,7 +15,10 @@ interface ScreenFrameProps {
   readonly floatingAction?: ReactNode;
 }
 
-/** Keeps a screen clear of the keyboard and the home bar, and shows toasts. */
+/**
+ * Keeps a screen clear of the keyboard, and shows toasts. Without a footer the
+ * content extends under the home bar, and pads its own end.
+ */
 export function ScreenFrame({
   children,
   footer,
@@ -26,36 +29,35 @@ export function ScreenFrame({
   const headerHeight = useHeaderHeight();
   const isFocused = useIsFocused();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const footerInset = footer ? insets.bottom : 0;
+  const overlayInset = footer || hasTabBar ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      // The keyboard covers the bottom inset, so that padding can go under it.
-      keyboardVerticalOffset={headerHeight - bottomInset}
+      // The footer's home bar padding can go under the keyboard.
+      keyboardVerticalOffset={headerHeight - footerInset}
       style={[styles.fill, { backgroundColor: palette.background }]}
     >
       <View style={styles.fill}>
         {children}
-        <View style={styles.overlay}>
+        <View style={[styles.overlay, { bottom: overlayInset + space.md }]}>
           {isFocused && <ToastView />}
           {floatingAction}
         </View>
       </View>
-      {footer ? (
+      {footer && (
         <View
           style={[
             styles.footer,
             {
               backgroundColor: palette.surface,
               borderTopColor: palette.divider,
-              paddingBottom: bottomInset + space.md,
+              paddingBottom: footerInset + space.md,
             },
           ]}
         >
           {footer}
         </View>
-      ) : (
-        <View style={{ height: bottomInset }} />
       )}
     </KeyboardAvoidingView>
   );
@@ -67,7 +69,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    bottom: space.md,
     gap: space.md,
     pointerEvents: 'box-none',
   },

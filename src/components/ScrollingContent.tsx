@@ -14,6 +14,7 @@ import {
   type ViewInstance,
   type ViewStyle,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../theme/metrics';
 
 /** A field passes its view when it gains focus, and null when it loses it. */
@@ -23,14 +24,18 @@ export const FocusedFieldContext = createContext<
 
 interface ScrollingContentProps {
   readonly children: ReactNode;
+  /** Set on a screen without a footer, to end clear of the home bar. */
+  readonly reachesHomeBar?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 /** Scrolls its children, and keeps the focused field above the keyboard. */
 export function ScrollingContent({
   children,
+  reachesHomeBar = false,
   style,
 }: ScrollingContentProps): ReactElement {
+  const insets = useSafeAreaInsets();
   const scrollView = useRef<ScrollViewInstance>(null);
   const content = useRef<ViewInstance>(null);
   const focusedField = useRef<ViewInstance | null>(null);
@@ -61,6 +66,7 @@ export function ScrollingContent({
     <ScrollView
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
+      contentContainerStyle={reachesHomeBar && { paddingBottom: insets.bottom }}
       onContentSizeChange={revealFocusedField}
       onLayout={({ nativeEvent }) => {
         viewportHeight.current = nativeEvent.layout.height;

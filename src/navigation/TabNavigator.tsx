@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../components/Icon';
+import type { IconName } from '../components/Icon';
 import { InspectionsScreen } from '../screens/Inspections/InspectionsScreen';
 import { ReportsScreen } from '../screens/Reports/ReportsScreen';
 import { space } from '../theme/metrics';
@@ -12,27 +12,20 @@ import { textStyles } from '../theme/textStyles';
 import { usePalette } from '../theme/usePalette';
 import type { TabRoutes } from './routes';
 import { TabHeader } from './TabHeader';
+import { TabIcon } from './TabIcon';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const TAB_BAR_HEIGHT = 60;
+const TAB_BAR_HEIGHT = 64;
 
-/** The selected tab's icon is filled, so color is not the only sign. */
 function createTabOptions(
   title: string,
   icon: IconName,
-  selectedIcon: IconName,
 ): BottomTabNavigationOptions {
   return {
     header: () => <TabHeader title={title} />,
     tabBarAccessibilityLabel: title,
-    tabBarIcon: ({ focused }) => (
-      <Icon
-        name={focused ? selectedIcon : icon}
-        size={24}
-        color={focused ? 'onPrimaryContainer' : 'textSecondary'}
-      />
-    ),
+    tabBarIcon: ({ focused }) => <TabIcon icon={icon} isSelected={focused} />,
   };
 }
 
@@ -45,7 +38,7 @@ export function TabNavigator(): ReactElement {
         tabBarInactiveTintColor: palette.textSecondary,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: textStyles.captionStrong,
+        tabBarLabelStyle: { ...textStyles.captionStrong, marginTop: 3 },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           paddingTop: space.xs,
@@ -56,20 +49,12 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen
         name="Inspections"
         component={InspectionsScreen}
-        options={createTabOptions(
-          'Inspections',
-          'clipboard-outline',
-          'clipboard',
-        )}
+        options={createTabOptions('Inspections', 'clipboard-outline')}
       />
       <Tabs.Screen
         name="Reports"
         component={ReportsScreen}
-        options={createTabOptions(
-          'Reports',
-          'document-text-outline',
-          'document-text',
-        )}
+        options={createTabOptions('Reports', 'document-text-outline')}
       />
     </Tabs.Navigator>
   );

@@ -38,7 +38,7 @@ export const InspectionNotices = observer(function InspectionNotices({
       {inspection.baselineInspectionId !== null && !baseline && (
         <Notice
           tone="neutral"
-          icon="git-compare-outline"
+          icon="repeat-outline"
           title="Earlier inspection no longer available"
           message="It was deleted. This follow-up keeps its own photos and reports."
         />

@@ -52,7 +52,7 @@ export const InspectionOverview = observer(function InspectionOverview({
         {photoCount > 0 && (
           <ActionButton
             label="Start follow-up"
-            icon="git-compare-outline"
+            icon="repeat-outline"
             appearance="muted"
             isCompact
             onPress={() =>

@@ -45,7 +45,7 @@ export const NewInspectionScreen = observer(function NewInspectionScreen({
         baseline ? (
           <Notice
             tone="accent"
-            icon="git-compare-outline"
+            icon="repeat-outline"
             title={`Follow-up of ${baseline.title}`}
             message={`Asfound shows you its ${formatCount(baseline.photoIds.length, 'photo')} one at a time, so you can retake each from the same spot. The earlier inspection stays as it is.`}
           />

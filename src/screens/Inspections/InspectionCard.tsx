@@ -85,7 +85,7 @@ export const InspectionCard = observer(function InspectionCard({
             onPress={() => onOpen(other.id)}
             style={({ pressed }) => [styles.link, pressed && styles.pressed]}
           >
-            <Icon name="git-compare-outline" size={16} color="textSecondary" />
+            <Icon name="repeat-outline" size={16} color="textSecondary" />
             <Typography
               variant="detail"
               color="textSecondary"

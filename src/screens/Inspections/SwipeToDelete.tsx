@@ -56,7 +56,8 @@ export function SwipeToDelete({
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
-  actions: { flexDirection: 'row', paddingLeft: space.sm },
+  // The 1-point inset keeps the action from showing at the card's corners.
+  actions: { flexDirection: 'row', padding: 1, paddingLeft: space.sm },
   action: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -84,7 +84,7 @@ export const PhotoAnnotations = observer(function PhotoAnnotations({
         {baselinePhoto && (
           <ActionButton
             label="Compare"
-            icon="git-compare-outline"
+            icon="copy-outline"
             appearance="link"
             onPress={() =>
               navigation.navigate('Compare', {

@@ -63,7 +63,7 @@ export function PhotoViewer({
   }
   return (
     <ScreenFrame>
-      <ScrollingContent style={styles.content}>
+      <ScrollingContent reachesHomeBar style={styles.content}>
         <SwipePager
           items={photos}
           index={index}

@@ -25,7 +25,7 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   return (
     <ScreenFrame>
-      <ScrollingContent>
+      <ScrollingContent reachesHomeBar>
         <Card>
           <LiveTimestamp />
           <SegmentedRow

@@ -12,13 +12,15 @@ interface AreaCardProps extends TipActions {
   readonly coverage: AreaCoverage;
 }
 
-/** An area that is complete when the screen opens starts collapsed. */
+/** Starts collapsed if it is complete or can take no more photos. */
 export function AreaCard({
   coverage: { area, tips, coveredTipCount },
   ...tipActions
 }: AreaCardProps): ReactElement {
   const isComplete = coveredTipCount === tips.length;
-  const [isExpanded, setIsExpanded] = useState(!isComplete);
+  const [isExpanded, setIsExpanded] = useState(
+    !isComplete && tipActions.onCapture !== undefined,
+  );
   const progress = `${coveredTipCount} of ${tips.length}`;
   return (
     <Card>

@@ -91,11 +91,12 @@ export function CoverageDiagram({
             ),
         )}
       </Svg>
-      {diagram.markers.map(({ tipIds, x, y }, index) => (
+      {diagram.markers.map(({ tipIds, icon, x, y }, index) => (
         <DiagramMarker
           key={index}
           coverage={coverage.filter(({ tip }) => tipIds.includes(tip.id))}
           currentTipId={currentTipId}
+          icon={icon}
           centerX={x * scale}
           centerY={y * scale}
           onCapture={onCapture}

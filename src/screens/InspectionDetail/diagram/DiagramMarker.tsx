@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CompletionMark } from '../../../components/CompletionMark';
+import { Icon, type IconName } from '../../../components/Icon';
 import { TouchTarget } from '../../../components/TouchTarget';
 import { Typography } from '../../../components/Typography';
 import { isTipCovered, type TipCoverage } from '../../../data/tipCoverage';
@@ -8,12 +9,13 @@ import type { Tip } from '../../../models/tip';
 import { MIN_TOUCH_SIZE, radius } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/usePalette';
 
-const MARK_SIZE = 26;
+const MARK_SIZE = 28;
 
 interface DiagramMarkerProps {
   /** The tips that this marker stands for. */
   readonly coverage: readonly TipCoverage[];
   readonly currentTipId: string | undefined;
+  readonly icon: IconName | undefined;
   readonly centerX: number;
   readonly centerY: number;
   /** Absent if the inspection takes no more photos. */
@@ -23,6 +25,7 @@ interface DiagramMarkerProps {
 export function DiagramMarker({
   coverage,
   currentTipId,
+  icon,
   centerX,
   centerY,
   onCapture,
@@ -42,15 +45,20 @@ export function DiagramMarker({
   const colors = current
     ? { backgroundColor: palette.primary, borderColor: palette.primary }
     : { backgroundColor: palette.surface, borderColor: palette.outline };
+  const color = current ? 'onPrimary' : 'textSecondary';
   const mark = uncovered ? (
     <View style={[styles.number, colors]}>
-      <Typography
-        variant="captionStrong"
-        color={current ? 'onPrimary' : 'textSecondary'}
-        allowFontScaling={false}
-      >
-        {tip.order}
-      </Typography>
+      {icon ? (
+        <Icon name={icon} size={16} color={color} />
+      ) : (
+        <Typography
+          variant="captionStrong"
+          color={color}
+          allowFontScaling={false}
+        >
+          {tip.order}
+        </Typography>
+      )}
     </View>
   ) : (
     <CompletionMark isComplete size={MARK_SIZE} />

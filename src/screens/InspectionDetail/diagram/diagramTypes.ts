@@ -1,3 +1,5 @@
+import type { IconName } from '../../../components/Icon';
+
 export const DIAGRAM_WIDTH = 360;
 export const DIAGRAM_HEIGHT = 180;
 
@@ -15,6 +17,8 @@ export interface DiagramShape {
 export interface DiagramMarkerSpec {
   /** The marker stands for these tips, and captures for the first open one. */
   readonly tipIds: readonly string[];
+  /** Shown in place of the tip's number. */
+  readonly icon?: IconName;
   readonly x: number;
   readonly y: number;
   /** The point that a leader line joins the marker to. */

@@ -92,27 +92,36 @@ export const HOUSE_DIAGRAM: Diagram = {
     },
   ],
   markers: [
-    { tipIds: getAreaTipIds('Walls and ceilings'), x: 180, y: 38 },
+    {
+      tipIds: getAreaTipIds('Walls and ceilings'),
+      icon: 'color-fill-outline',
+      x: 180,
+      y: 38,
+    },
     {
       tipIds: getAreaTipIds('Faucets and plumbing'),
+      icon: 'water-outline',
       x: 156,
       y: 162,
       target: [156, 124],
     },
     {
       tipIds: getAreaTipIds('Floors and carpets'),
+      icon: 'footsteps-outline',
       x: 238,
       y: 162,
       target: [238, 139],
     },
     {
       tipIds: getAreaTipIds('Appliances and meters'),
+      icon: 'flash-outline',
       x: 334,
       y: 104,
       target: [288, 104],
     },
     {
       tipIds: getAreaTipIds('Windows and doors'),
+      icon: 'key-outline',
       x: 26,
       y: 104,
       target: [74, 104],

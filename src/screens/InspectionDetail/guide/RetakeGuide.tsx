@@ -58,7 +58,7 @@ export function RetakeGuide({
         {retakenCount > 0 && (
           <ActionButton
             label="Compare"
-            icon="git-compare-outline"
+            icon="copy-outline"
             appearance="link"
             isCompact
             onPress={onCompare}
