@@ -71,7 +71,7 @@ export function createPairPage(
         <p class="secondary unbroken">${elapsedTime}</p>
       </div>
       ${frames.map(({ text }) => text)}
-      <div class="sha256">${halves.map(({ label, photo }) => renderSha256(photo, `${label}: `))}</div>`,
+      <div class="sha256">${halves.map(({ label, photo }) => renderSha256(photo, label))}</div>`,
     frames,
   };
 }

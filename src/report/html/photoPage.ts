@@ -17,7 +17,7 @@ import {
 } from './photoText';
 import type { PageBody, ReportContent } from './reportContent';
 
-const TIMESTAMP_FONT_SIZE = 26;
+const TIMESTAMP_FONT_SIZE = 25;
 const DESCRIPTION_FONT_SIZE = 15;
 
 /** One photo under its timestamp. The frame starts where the text ends. */

@@ -30,8 +30,11 @@ export function renderBadges(photo: Photo): Markup[] {
   ].filter((badge) => badge !== false);
 }
 
-export function renderSha256(photo: Photo, prefix = ''): Markup {
-  return markup`<p>${prefix}SHA-256 of the original ${photo.sha256}</p>`;
+export function renderSha256(
+  photo: Photo,
+  label: string | null = null,
+): Markup {
+  return markup`<p>${label !== null && markup`<span>${label}:</span>`}SHA-256 of the original ${photo.sha256}</p>`;
 }
 
 /** The tip, the changed-file notice and the caption, where each applies. */

@@ -50,6 +50,7 @@ footer { bottom: 0; height: ${FOOTER_HEIGHT}px; padding-top: 9px; border-top: 1p
 .alert { color: ${palette.error}; }
 .running-title { margin-right: 24px; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
 .sha256 { bottom: ${FOOTER_HEIGHT + SHA256_GAP}px; font-size: 10px; line-height: ${SHA256_LINE_HEIGHT}px; }
+.sha256 span { display: inline-block; width: 48px; }
 .badges { display: flex; align-items: center; height: ${BADGE_ROW_HEIGHT}px; }
 .badge { padding: 2px 10px; border: 1px solid; border-radius: 12px; font-size: 12px; line-height: 18px; font-weight: 700; }
 .badge + .badge { margin-left: 6px; }

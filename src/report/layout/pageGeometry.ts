@@ -22,7 +22,7 @@ export const BODY_TOP = 84;
 export const FOOTER_HEIGHT = 28;
 export const SHA256_LINE_HEIGHT = 14;
 export const SHA256_GAP = 8;
-const PHOTO_GAP = 10;
+const PHOTO_GAP = 12;
 
 export function getContentWidth(paper: Paper): number {
   return paper.width - 2 * PAGE_MARGIN;
