@@ -29,7 +29,7 @@ function createDeviceProject(platform) {
     ...reactNativeProject,
     displayName: platform,
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
-    testMatch: [`${DEVICE_TEST_DIRECTORY}*.test.{ts,tsx}`],
+    testMatch: [`${DEVICE_TEST_DIRECTORY}*.test.ts`],
     setupFilesAfterEnv: [
       ...reactNativeProject.setupFilesAfterEnv,
       '<rootDir>/test/native/support/setUpNativeModules.ts',
@@ -45,7 +45,6 @@ module.exports = {
       ...reactNativeProject,
       displayName: 'screens',
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
-      testPathIgnorePatterns: [DEVICE_TEST_DIRECTORY],
     },
     {
       // Tests of stores, files, reports and tooling, which render nothing.

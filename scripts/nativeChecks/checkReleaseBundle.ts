@@ -14,6 +14,12 @@ const REQUIRED_MODULE = 'src/services/native/createNativeServices.ts';
 const FORBIDDEN_MODULE_PATTERN =
   /^(dev|scripts|test|node_modules\/(react-dom|react-native-web))\//;
 
+interface IndexSourceMap {
+  readonly sections: readonly {
+    readonly map: { readonly sources: string[] };
+  }[];
+}
+
 /** Returns the byte size of the bundle's Hermes bytecode. */
 export function checkReleaseBundle(
   platform: 'android' | 'ios',
@@ -48,12 +54,12 @@ export function checkReleaseBundle(
 
 /** Returns paths relative to the project directory. */
 function readModulePaths(sourceMapPath: string): string[] {
-  const { sources }: { sources: string[] } = JSON.parse(
+  const { sections }: IndexSourceMap = JSON.parse(
     readFileSync(sourceMapPath, 'utf8'),
   );
-  return sources.map((source) =>
-    path.relative('.', source).replaceAll(path.sep, '/'),
-  );
+  return sections
+    .flatMap(({ map }) => map.sources)
+    .map((source) => path.relative('.', source).replaceAll(path.sep, '/'));
 }
 
 function compileBytecode(bundlePath: string): string {

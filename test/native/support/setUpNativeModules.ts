@@ -20,7 +20,9 @@ Object.assign(NativeModules, systemModules, {
   RNShare,
 });
 
-beforeEach(() => {
+beforeAll(createSandbox);
+
+afterEach(() => {
   jest.clearAllMocks();
   storedValues.clear();
   deleteSandbox();
