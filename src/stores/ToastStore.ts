@@ -35,6 +35,12 @@ export class ToastStore {
     );
   }
 
+  dismissMessage(message: string): void {
+    if (this.current?.message === message) {
+      this.dismiss();
+    }
+  }
+
   dismiss(): void {
     this.current = null;
   }

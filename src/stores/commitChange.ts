@@ -8,6 +8,8 @@ export async function commitChange(
   { database, toasts }: StoreDependencies,
   change: (transaction: Transaction) => Promise<unknown>,
 ): Promise<boolean> {
+  // An earlier failure's toast would read as the result of this attempt.
+  toasts.dismissMessage(userMessages.saveFailed);
   try {
     await database.runTransaction(change);
     return true;

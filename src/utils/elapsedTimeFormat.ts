@@ -14,14 +14,14 @@ const UNITS = [
   { unit: 'minute', minCount: 1 },
 ] as const;
 
-/** `14 months apart`, in whole units, rounded down. */
+/** `14 months apart`, rounded to the nearest unit. */
 export function formatElapsedTime(first: Timestamp, second: Timestamp): string {
   for (const { unit, minCount } of UNITS) {
     const count = Math.abs(
-      dayjs.utc(second.instant).diff(dayjs.utc(first.instant), unit),
+      dayjs.utc(second.instant).diff(dayjs.utc(first.instant), unit, true),
     );
     if (count >= minCount) {
-      return `${formatCount(count, unit)} apart`;
+      return `${formatCount(Math.round(count), unit)} apart`;
     }
   }
   return 'Less than a minute apart';

@@ -8,6 +8,7 @@ test.each([
   ['2027-03-14T10:59:00Z', '119 minutes apart'],
   ['2027-03-14T11:00:00Z', '2 hours apart'],
   ['2027-03-17T09:00:00Z', '3 days apart'],
+  ['2028-05-13T09:00:00Z', '14 months apart'],
   ['2028-05-14T09:00:00Z', '14 months apart'],
   ['2030-03-14T09:00:00Z', '3 years apart'],
 ])('until %s is "%s"', (instant, expectedText) => {

@@ -27,7 +27,7 @@ export const FinalizeButton = observer(function FinalizeButton({
         icon="lock-closed-outline"
         appearance="muted"
         isCompact
-        isDisabled={photoIds.length === 0 || capture.isBusy}
+        isDisabled={capture.isBusy}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

@@ -45,11 +45,11 @@ export const InspectionOverview = observer(function InspectionOverview({
         coverage={coverage}
         captureActions={captureActions}
       />
-      <ButtonRow>
-        {inspection.status === 'open' && (
-          <FinalizeButton inspection={inspection} />
-        )}
-        {photoCount > 0 && (
+      {photoCount > 0 && (
+        <ButtonRow>
+          {inspection.status === 'open' && (
+            <FinalizeButton inspection={inspection} />
+          )}
           <ActionButton
             label="Start follow-up"
             icon="repeat-outline"
@@ -61,8 +61,8 @@ export const InspectionOverview = observer(function InspectionOverview({
               })
             }
           />
-        )}
-      </ButtonRow>
+        </ButtonRow>
+      )}
       {related.length > 0 && (
         <Card>
           {related.map(({ relation, inspection: { id, title } }) => (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScrollingContent } from '../../components/ScrollingContent';
 import { SwipePager } from '../../components/SwipePager';
@@ -20,7 +21,9 @@ import { PhotoHeaderActions } from './PhotoHeaderActions';
 import { PhotoNotices } from './PhotoNotices';
 import { useCaptionDrafts } from './useCaptionDrafts';
 
-const PHOTO_HEIGHT_FRACTION = 0.4;
+/** The photo's height follows its shape, within these window fractions. */
+const MIN_HEIGHT_FRACTION = 0.25;
+const MAX_HEIGHT_FRACTION = 0.58;
 
 interface PhotoViewerProps extends OpenedInspection {
   readonly initialPhotoId: string;
@@ -32,7 +35,7 @@ export function PhotoViewer({
 }: PhotoViewerProps): ReactElement {
   const { inspection, photos } = opened;
   const navigation = useNavigation<StackNavigation>();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { photo, index, setIndex } = usePhotoPaging(photos, initialPhotoId);
   const drafts = useCaptionDrafts(inspection.id);
   const [photoToDelete, setPhotoToDelete] = useState<Photo | null>(null);
@@ -61,6 +64,11 @@ export function PhotoViewer({
   if (!photo) {
     return <ScreenFrame />;
   }
+  const photoHeight = clamp(
+    (width * photo.height) / photo.width,
+    height * MIN_HEIGHT_FRACTION,
+    height * MAX_HEIGHT_FRACTION,
+  );
   return (
     <ScreenFrame>
       <ScrollingContent reachesHomeBar style={styles.content}>
@@ -68,7 +76,7 @@ export function PhotoViewer({
           items={photos}
           index={index}
           onIndexChange={turnPage}
-          height={Math.round(height * PHOTO_HEIGHT_FRACTION)}
+          height={Math.round(photoHeight)}
           label="Photo"
           renderItem={(item, isActive) => (
             <WholePhoto photo={item} label="Whole photo" isActive={isActive} />

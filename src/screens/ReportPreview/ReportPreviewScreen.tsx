@@ -80,14 +80,13 @@ export const ReportPreviewScreen = observer(function ReportPreviewScreen({
           includeCaptions={options.includeCaptions}
         />
         {preview && <PreviewSummary preview={preview} />}
-        {!isGenerating && (
-          <ReportOptionsCard
-            options={options}
-            hasTips={inspection.type !== 'general'}
-            hasBaseline={baselinePhotos.length > 0}
-            onChange={(change) => setOptions({ ...options, ...change })}
-          />
-        )}
+        <ReportOptionsCard
+          options={options}
+          hasTips={inspection.type !== 'general'}
+          hasBaseline={baselinePhotos.length > 0}
+          onChange={(change) => setOptions({ ...options, ...change })}
+          isDisabled={isGenerating}
+        />
       </ScrollingContent>
     </ScreenFrame>
   );
