@@ -16,6 +16,8 @@ export interface Conditions {
   /** Selects the paper size. */
   readonly countryCode: string;
   readonly colorScheme: 'system' | 'light' | 'dark';
+  /** The system's text size. Takes effect at the next launch. */
+  readonly fontScale: number;
   /** Null reports the disk's real free space. */
   readonly freeByteCount: number | null;
   /** Added to every file write, hash and resize. */
@@ -57,6 +59,8 @@ export interface PreviewControls {
   clearCache(): Promise<void>;
   /** Replaces the value of the `inspections` key with invalid JSON. */
   corruptInspections(): Promise<void>;
+  /** Marks the data as written by a later release. */
+  raiseSchemaVersion(): Promise<void>;
   /** Erases all data and restores the default conditions. */
   reset(): Promise<void>;
 }

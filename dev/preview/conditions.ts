@@ -10,6 +10,7 @@ export const DEFAULT_CONDITIONS: Conditions = {
   timeZone: null,
   countryCode: 'US',
   colorScheme: 'system',
+  fontScale: 1,
   freeByteCount: null,
   fileDelayMilliseconds: 0,
   renderDelayMilliseconds: 0,

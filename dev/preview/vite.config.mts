@@ -19,7 +19,9 @@ const extensions = ['.tsx', '.ts', '.mjs', '.js', '.json'].flatMap(
 
 export default defineConfig({
   root: previewDirectory,
-  cacheDir: resolve(projectDirectory, 'node_modules/.vite'),
+  cacheDir:
+    process.env.PREVIEW_CACHE_DIRECTORY ??
+    resolve(projectDirectory, 'node_modules/.vite'),
   appType: 'mpa',
   publicDir: false,
   clearScreen: false,

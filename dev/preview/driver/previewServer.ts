@@ -44,6 +44,10 @@ export async function startPreviewServer({
   samplePhotoDirectory = process.env.SAMPLE_PHOTO_DIRECTORY,
 }: PreviewServerOptions = {}): Promise<PreviewServer> {
   const dataDirectory = await mkdtemp(join(tmpdir(), 'asfound-preview-'));
+  // Vite locks its cache, so a server beside `npm run dev` needs its own.
+  const cacheDirectory = await mkdtemp(
+    join(PROJECT_DIRECTORY, 'node_modules/.vite-'),
+  );
   const vite = spawn(
     process.execPath,
     [VITE_PATH, '--config', CONFIG_PATH, '--port', '0'],
@@ -56,6 +60,7 @@ export async function startPreviewServer({
         FORCE_COLOR: undefined,
         NO_COLOR: '1',
         NODE_ENV: 'development',
+        PREVIEW_CACHE_DIRECTORY: cacheDirectory,
         PREVIEW_DATA_DIRECTORY: dataDirectory,
         PREVIEW_WATCH: 'false',
         SAMPLE_PHOTO_DIRECTORY: samplePhotoDirectory,
@@ -72,7 +77,9 @@ export async function startPreviewServer({
     async close() {
       vite.kill();
       await exit;
-      await rm(dataDirectory, { recursive: true, force: true });
+      for (const directory of [dataDirectory, cacheDirectory]) {
+        await rm(directory, { recursive: true, force: true });
+      }
     },
   };
 }

@@ -34,6 +34,11 @@ export function ConditionControls(): ReactElement {
         options={{ System: 'system', Light: 'light', Dark: 'dark' }}
       />
       <ConditionChoice
+        label="Text (relaunch)"
+        name="fontScale"
+        options={{ '100%': 1, '200%': 2 }}
+      />
+      <ConditionChoice
         label="Camera"
         name="cameraAccess"
         options={{

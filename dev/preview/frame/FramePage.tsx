@@ -6,7 +6,7 @@ import { ConditionControls } from './ConditionControls';
 import { FaultControls } from './FaultControls';
 
 const SCREEN_SIZES = [
-  { width: 320, height: 693 },
+  { width: 320, height: 568 },
   { width: 390, height: 844 },
   { width: 430, height: 932 },
 ] as const;

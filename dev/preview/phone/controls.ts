@@ -1,3 +1,4 @@
+import { SCHEMA_VERSION } from '../../../src/persistence/Database';
 import {
   DEFAULT_CONDITIONS,
   getConditions,
@@ -40,6 +41,8 @@ export const previewControls: PreviewControls = {
   removeReportFile: async () => device.unlink(await findNewestReportPath()),
   clearCache: device.clearCache,
   corruptInspections: () => device.multiSet({ inspections: '[{"id":' }),
+  raiseSchemaVersion: () =>
+    device.multiSet({ schemaVersion: String(SCHEMA_VERSION + 1) }),
   async reset() {
     await device.eraseDevice();
     setConditions(DEFAULT_CONDITIONS);

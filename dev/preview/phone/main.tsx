@@ -5,6 +5,7 @@ import { App } from '../../../src/App';
 import { getConditions } from '../conditions';
 import { loadFonts } from '../fonts';
 import { previewControls } from './controls';
+import { applyFontScale } from './fontScale';
 import { previewServices } from './previewServices';
 import { SystemBars } from './systemUi/SystemBars';
 
@@ -14,6 +15,11 @@ autorun(() => {
   const { colorScheme } = getConditions();
   Appearance.setColorScheme(colorScheme === 'system' ? 'auto' : colorScheme);
 });
+
+const { fontScale } = getConditions();
+if (fontScale !== 1) {
+  applyFontScale(fontScale);
+}
 
 await loadFonts();
 

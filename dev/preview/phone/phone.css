@@ -10,6 +10,23 @@
   -webkit-tap-highlight-color: transparent;
 }
 
+/* The smallest phones have a short status bar and no home indicator. */
+@media (max-width: 340px) {
+  :root {
+    --inset-top: 20px;
+    --inset-bottom: 0px;
+  }
+
+  .system-bars .status-bar {
+    padding-top: 0;
+    font-size: 12px;
+  }
+
+  .home-indicator {
+    display: none;
+  }
+}
+
 html,
 body,
 #app {
