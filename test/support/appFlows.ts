@@ -5,6 +5,7 @@ import type { Photo } from '../../src/models/photo';
 import { FakeDevice } from '../fakes/FakeDevice';
 import { type InspectionSeed, seedInspection } from '../fakes/seedData';
 import { renderApp } from './renderApp';
+import { readStoredPhotos } from './storedRecords';
 import { pressBack } from './systemEvents';
 import { enterText, getRadio, press, withinTopLayer } from './userActions';
 
@@ -45,20 +46,6 @@ export async function launchOnPhoto(
   const opened = await launchOnDetail({ photoCount: 1, ...seed });
   await openPhoto(0);
   return opened;
-}
-
-export function readStoredPhotos(
-  device: FakeDevice,
-  { id }: Pick<Inspection, 'id'>,
-): Photo[] {
-  return JSON.parse(device.storedValues.get(`photos/${id}`) ?? '[]');
-}
-
-export function readStoredRecords<StoredRecord>(
-  device: FakeDevice,
-  key: 'inspections' | 'reports',
-): StoredRecord[] {
-  return JSON.parse(device.storedValues.get(key) ?? '[]');
 }
 
 export function getLabel({ props }: TestInstance): string {
@@ -130,4 +117,10 @@ export async function changeSetting(
   await press('Settings');
   await press(getControl());
   await pressBack();
+}
+
+/** From the inspection's detail or from Edit. */
+export async function deleteOpenInspection(): Promise<void> {
+  await press('Delete this inspection');
+  await press('Delete inspection');
 }

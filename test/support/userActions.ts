@@ -44,9 +44,10 @@ export function press(target: Name | TestInstance): Promise<void> {
 /** Both taps arrive before the next render, as they can on a busy phone. */
 export function pressTwice(name: Name): Promise<void> {
   const button = getButton(name);
-  return runUntilIdle(async () => {
-    await fireEvent.press(button);
-    await fireEvent.press(button);
+  // `fireEvent` is asynchronous, so the first tap's work could finish first.
+  return runUntilIdle(() => {
+    button.props.onClick({});
+    button.props.onClick({});
   });
 }
 
