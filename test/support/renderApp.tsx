@@ -22,6 +22,8 @@ beforeEach(() => {
 
 afterEach(() => {
   jest.clearAllTimers();
+  // React Native's mock components otherwise retain the props of every render.
+  jest.clearAllMocks();
 });
 
 /**
