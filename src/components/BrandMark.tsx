@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { BRAND_MARK } from '../theme/brandMark';
 import { lightPalette } from '../theme/palettes';
 
 interface BrandMarkProps {
@@ -14,18 +15,27 @@ export function BrandMark({ size, cornerColor }: BrandMarkProps): ReactElement {
       aria-hidden
       width={size}
       height={size}
-      viewBox="0 0 48 48"
+      viewBox="0 0 100 100"
       fill="none"
       strokeLinecap="round"
       strokeLinejoin="round"
     >
       <Path
-        d="M4 14v-4a6 6 0 0 1 6-6h4M34 4h4a6 6 0 0 1 6 6v4M44 34v4a6 6 0 0 1-6 6h-4M14 44h-4a6 6 0 0 1-6-6v-4"
+        d={BRAND_MARK.cornersPath}
         stroke={cornerColor}
-        strokeWidth={3.5}
+        strokeWidth={BRAND_MARK.cornersWidth}
       />
-      <Circle cx={24} cy={24} r={12} fill={lightPalette.primary} />
-      <Path d="M24 17v7l5 3" stroke={lightPalette.onPrimary} strokeWidth={3} />
+      <Circle
+        cx={50}
+        cy={50}
+        r={BRAND_MARK.faceRadius}
+        fill={lightPalette.primary}
+      />
+      <Path
+        d={BRAND_MARK.handsPath}
+        stroke={lightPalette.onPrimary}
+        strokeWidth={BRAND_MARK.handsWidth}
+      />
     </Svg>
   );
 }

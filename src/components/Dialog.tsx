@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { radius, space } from '../theme/metrics';
 import type { Tone } from '../theme/tones';
 import { usePalette } from '../theme/usePalette';
@@ -22,7 +23,7 @@ export const DIALOG_PADDING = 20;
 export interface DialogProps {
   readonly title: string;
   readonly message?: string;
-  /** With an icon, the icon, title and message are centered. */
+  /** Centered above the title and message, where the screen has room. */
   readonly icon?: IconName;
   readonly tone?: Tone;
   /** Scrolls with the title and the message. */
@@ -48,7 +49,8 @@ export function Dialog({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const isCentered = icon !== undefined;
+  const isNarrow = useIsNarrow();
+  const isCentered = icon !== undefined && !isNarrow;
   return (
     <Modal
       transparent
@@ -82,7 +84,7 @@ export function Dialog({
             style={list ? styles.fixedBody : styles.shrinkingBody}
             contentContainerStyle={styles.content}
           >
-            {icon && (
+            {isCentered && (
               <View style={styles.icon}>
                 <IconTile icon={icon} tone={tone} size={60} />
               </View>

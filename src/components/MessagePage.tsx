@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { space } from '../theme/metrics';
 import { Typography } from './Typography';
 
@@ -17,18 +18,21 @@ export function MessagePage({
   message,
   children,
 }: MessagePageProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <View aria-hidden style={styles.illustration}>
-        {illustration}
-      </View>
+      {!isTextLarge && (
+        <View aria-hidden style={styles.illustration}>
+          {illustration}
+        </View>
+      )}
       <Typography
         role="heading"
-        variant="title"
+        variant={isTextLarge ? 'heading' : 'title'}
         isCentered
         style={[styles.text, styles.title]}
       >

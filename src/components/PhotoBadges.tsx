@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Photo } from '../models/photo';
 import { Badge } from './Badge';
+import { CLOCK_CHANGED_LABEL, DAMAGE_LABEL } from './photoLabels';
 
 interface PhotoBadgesProps {
   readonly photo: Photo;
@@ -19,8 +20,10 @@ export function PhotoBadges({
   return (
     <View style={[styles.badges, { top: inset, left: inset, right: inset }]}>
       {children}
-      {photo.isDamage && <Badge label="Damage" tone="error" />}
-      {photo.isClockChanged && <Badge label="clock changed" tone="accent" />}
+      {photo.isDamage && <Badge label={DAMAGE_LABEL} tone="error" />}
+      {photo.isClockChanged && (
+        <Badge label={CLOCK_CHANGED_LABEL} tone="accent" />
+      )}
     </View>
   );
 }

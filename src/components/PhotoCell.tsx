@@ -4,13 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { findTip } from '../data/tipCatalog';
 import { useAppStores } from '../hooks/useAppStores';
 import { getCaptureTimestamp, type Photo } from '../models/photo';
-import { userMessages } from '../stores/userMessages';
 import { radius, space } from '../theme/metrics';
 import { MONO_ADVANCE_RATIO, textStyles } from '../theme/textStyles';
 import { usePalette } from '../theme/usePalette';
 import { formatCalendarDate, formatTimeOfDay } from '../utils/timestampFormat';
 import { Badge } from './Badge';
 import { PhotoBadges } from './PhotoBadges';
+import { listPhotoMarks } from './photoLabels';
 import { Thumbnail } from './Thumbnail';
 import { TouchTarget } from './TouchTarget';
 import { Typography } from './Typography';
@@ -38,7 +38,6 @@ export const PhotoCell = observer(function PhotoCell({
   const timestamp = getCaptureTimestamp(photo);
   const date = formatCalendarDate(timestamp);
   const time = formatTimeOfDay(timestamp, preferences.settings);
-  const isMissing = photoFiles.getThumbnail(photo.id).status === 'missing';
 
   // The time is never wrapped or cut, so its size follows the cell's width.
   const characterCount = Math.max(date.length, time.length);
@@ -51,9 +50,7 @@ export const PhotoCell = observer(function PhotoCell({
   const label = [
     `Photo taken ${date} ${time}`,
     findTip(photo.tipId)?.text,
-    photo.isDamage && 'Damage',
-    photo.isClockChanged && 'clock changed',
-    isMissing && userMessages.fileMissing,
+    ...listPhotoMarks(photo, photoFiles.getThumbnail(photo.id)),
     isSelected && 'Selected',
   ].filter(Boolean);
 

@@ -28,10 +28,11 @@ export function UnsavedChangesGuard({
 
   usePreventRemove(hasUnsavedChanges, async ({ data: { action } }) => {
     Keyboard.dismiss();
-    if (await saveChanges?.()) {
-      navigation.dispatch(action);
-    } else {
+    if (!(await saveChanges?.())) {
       setBlockedAction(action);
+    } else if (navigation.isFocused()) {
+      // Not focused if an earlier press has left the screen during the save.
+      navigation.dispatch(action);
     }
   });
 

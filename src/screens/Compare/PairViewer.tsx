@@ -4,12 +4,14 @@ import { type ReactElement, useLayoutEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { ButtonRow } from '../../components/ButtonRow';
+import { listPhotoMarks } from '../../components/photoLabels';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScrollingContent } from '../../components/ScrollingContent';
 import { SwipePager } from '../../components/SwipePager';
 import { Typography } from '../../components/Typography';
 import { findTip } from '../../data/tipCatalog';
 import { useAppStores } from '../../hooks/useAppStores';
+import { useGoBack } from '../../hooks/useGoBack';
 import { usePhotoPaging } from '../../hooks/usePhotoPaging';
 import { getCaptureTimestamp, type Photo } from '../../models/photo';
 import type { StackNavigation } from '../../navigation/routes';
@@ -34,7 +36,8 @@ export const PairViewer = observer(function PairViewer({
   initialPhotoId,
 }: PairViewerProps): ReactElement {
   const navigation = useNavigation<StackNavigation>();
-  const { photos, preferences } = useAppStores();
+  const { photos, photoFiles, preferences } = useAppStores();
+  const goBack = useGoBack();
   const { height } = useWindowDimensions();
   const { photo, index, setIndex } = usePhotoPaging(retakes, initialPhotoId);
   const title = `Compare · ${index + 1} of ${retakes.length}`;
@@ -47,11 +50,16 @@ export const PairViewer = observer(function PairViewer({
   const findBaselinePhoto = (retake: Photo): Photo | undefined =>
     baselinePhotos.find(({ id }) => id === retake.baselinePhotoId);
   const baselinePhoto = findBaselinePhoto(photo);
-  const [before, after] = [baselinePhoto, photo].map((half) =>
+  const describeHalf = (half: Photo | undefined): string =>
     half
-      ? formatScreenTimestamp(getCaptureTimestamp(half), preferences.settings)
-      : 'no longer available',
-  );
+      ? [
+          formatScreenTimestamp(
+            getCaptureTimestamp(half),
+            preferences.settings,
+          ),
+          ...listPhotoMarks(half, photoFiles.getThumbnail(half.id)),
+        ].join(', ')
+      : 'no longer available';
   const tip = findTip(photo.tipId);
   const isLast = index === retakes.length - 1;
 
@@ -68,7 +76,7 @@ export const PairViewer = observer(function PairViewer({
           />
           <ActionButton
             label={isLast ? 'Done' : 'Next photo'}
-            onPress={() => (isLast ? navigation.goBack() : setIndex(index + 1))}
+            onPress={() => (isLast ? goBack() : setIndex(index + 1))}
           />
         </ButtonRow>
       }
@@ -79,7 +87,7 @@ export const PairViewer = observer(function PairViewer({
           index={index}
           onIndexChange={setIndex}
           height={Math.max(MIN_PAGER_HEIGHT, height - RESERVED_HEIGHT)}
-          label={`Before ${before}, after ${after}`}
+          label={`Before ${describeHalf(baselinePhoto)}, after ${describeHalf(photo)}`}
           renderItem={(retake, isActive) => (
             <View style={styles.pair}>
               <PairHalf

@@ -10,7 +10,7 @@ export function SplashScreen(): ReactElement {
   return (
     <FullScreenFrame>
       <View style={styles.center}>
-        <BrandMark size={96} cornerColor={palette.text} />
+        <BrandMark size={112} cornerColor={palette.text} />
       </View>
     </FullScreenFrame>
   );

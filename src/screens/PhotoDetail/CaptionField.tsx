@@ -21,7 +21,8 @@ export function CaptionField({
     setIsLimitReached(isTooLong);
     if (!isTooLong) {
       drafts.setCaption(photo, text);
-    } else if (countCharacters(drafts.getCaption(photo)) < MAX_CAPTION_LENGTH) {
+    } else if (text.startsWith(drafts.getCaption(photo))) {
+      // Only added text is cut. An insertion that is too long is refused whole.
       drafts.setCaption(photo, truncateCharacters(text, MAX_CAPTION_LENGTH));
     }
   }

@@ -34,13 +34,8 @@ export const CaptureTime = observer(function CaptureTime({
             {formatUtcOffset(timestamp)}
           </Typography>
         )}
-        <View style={styles.badge}>
-          <Badge
-            label="Time locked"
-            tone="success"
-            icon="lock-closed-outline"
-          />
-        </View>
+        <View style={styles.spacer} />
+        <Badge label="Time locked" tone="success" icon="lock-closed-outline" />
       </View>
       <Typography variant="detail" color="textSecondary">
         {`${formatWeekdayDate(timestamp)} · from this phone's clock`}
@@ -56,5 +51,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.sm,
   },
-  badge: { marginLeft: 'auto' },
+  spacer: { flexGrow: 1, marginLeft: -space.sm },
 });

@@ -1,4 +1,6 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useAppStores } from '../../hooks/useAppStores';
 import type { Photo } from '../../models/photo';
@@ -13,6 +15,7 @@ export interface CaptionDrafts {
 
 /** Holds typed captions until they are saved, across page turns too. */
 export function useCaptionDrafts(inspectionId: string): CaptionDrafts {
+  const navigation = useNavigation();
   const { photos } = useAppStores();
   const [drafts, setDrafts] = useState<ReadonlyMap<string, string>>(new Map());
 
@@ -41,6 +44,15 @@ export function useCaptionDrafts(inspectionId: string): CaptionDrafts {
     );
     return results.every(Boolean);
   }
+
+  const handleScreenBlur = useEffectEvent(() => {
+    Keyboard.dismiss();
+    void saveDrafts();
+  });
+  useEffect(
+    () => navigation.addListener('blur', () => handleScreenBlur()),
+    [navigation],
+  );
 
   useAppStateListener((isActive) => {
     if (!isActive) {

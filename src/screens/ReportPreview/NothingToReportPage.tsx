@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { MessagePage } from '../../components/MessagePage';
 import { ReportIllustration } from '../../components/ReportIllustration';
 import { ScreenFrame } from '../../components/ScreenFrame';
+import { useGoBack } from '../../hooks/useGoBack';
 
 interface NothingToReportPageProps {
   readonly title: string;
@@ -13,15 +13,10 @@ interface NothingToReportPageProps {
 export function NothingToReportPage(
   texts: NothingToReportPageProps,
 ): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <ScreenFrame
-      footer={
-        <ActionButton
-          label="Back to inspection"
-          onPress={() => navigation.goBack()}
-        />
-      }
+      footer={<ActionButton label="Back to inspection" onPress={goBack} />}
     >
       <MessagePage illustration={<ReportIllustration />} {...texts} />
     </ScreenFrame>

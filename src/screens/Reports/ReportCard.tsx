@@ -64,9 +64,7 @@ export const ReportCard = observer(function ReportCard({
           </View>
         </View>
         <View style={styles.details}>
-          <Typography variant="monoCaption" numberOfLines={2}>
-            {report.fileName}
-          </Typography>
+          <Typography variant="monoCaption">{report.fileName}</Typography>
           <Typography variant="caption" color="textSecondary">
             {`Generated ${generatedAt}`}
           </Typography>

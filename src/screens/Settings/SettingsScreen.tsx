@@ -66,7 +66,7 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
           </TouchTarget>
         </Card>
         <View style={styles.about}>
-          <BrandMark size={44} cornerColor={palette.text} />
+          <BrandMark size={40} cornerColor={palette.text} />
           <Typography variant="heading">Asfound</Typography>
           <Typography variant="detail" color="textSecondary">
             {`Version ${device.getAppVersion()}`}

@@ -7,6 +7,7 @@ import { Thumbnail } from '../../../components/Thumbnail';
 import { TouchTarget } from '../../../components/TouchTarget';
 import { Typography } from '../../../components/Typography';
 import { isTipCovered, type TipCoverage } from '../../../data/tipCoverage';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import type { Photo } from '../../../models/photo';
 import type { Tip } from '../../../models/tip';
 import { MIN_TOUCH_SIZE, space } from '../../../theme/metrics';
@@ -31,6 +32,7 @@ export function TipRow({
   onOpenPhoto,
 }: TipRowProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const { tip, photos } = coverage;
   const latestPhoto = photos.at(-1);
   const isCovered = isTipCovered(coverage);
@@ -51,7 +53,7 @@ export function TipRow({
               {photoCount}
             </Typography>
           </View>
-          {latestPhoto && (
+          {latestPhoto && !isTextLarge && (
             <Thumbnail photo={latestPhoto} size={MIN_TOUCH_SIZE} />
           )}
         </TouchTarget>
