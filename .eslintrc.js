@@ -1,6 +1,8 @@
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const BROWSER_GLOBALS = ['window', 'document', 'navigator', 'localStorage'];
 
+const NODE_GLOBALS = ['Buffer', 'process'];
+
 const DEVICE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
   '@react-native-async-storage/async-storage',
@@ -101,6 +103,10 @@ module.exports = {
           ...NETWORK_GLOBALS.map((name) => ({
             name,
             message: 'Asfound makes no network requests.',
+          })),
+          ...NODE_GLOBALS.map((name) => ({
+            name,
+            message: 'Node globals do not exist in Hermes.',
           })),
           ...BROWSER_GLOBALS.map((name) => ({
             name,
