@@ -19,11 +19,17 @@ function isTimeZone(timeZone: string): boolean {
 }
 
 const clockSettingSchema = z.strictObject({
-  instant: z.iso.datetime({
-    offset: true,
-    error: ({ input }) =>
-      `Expected an ISO 8601 time with an offset, such as "2027-03-14T09:40:00Z", got ${JSON.stringify(input)}`,
-  }),
+  // RFC 3339 allows a space in place of the "T".
+  instant: z
+    .string()
+    .overwrite((text) => text.replace(' ', 'T'))
+    .pipe(
+      z.iso.datetime({
+        offset: true,
+        error: ({ input }) =>
+          `Expected an ISO 8601 time with an offset, such as "2027-03-14T09:40:00Z", got ${JSON.stringify(input)}`,
+      }),
+    ),
   timeZone: z.string().refine(isTimeZone, {
     error: ({ input }) => `Unknown IANA time zone ${JSON.stringify(input)}`,
   }),

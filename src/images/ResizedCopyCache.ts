@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import type { PhotoFile } from '../models/photo';
-import type { CopySize } from '../models/resizedCopy';
+import { COPY_SIZES, type CopySize } from '../models/resizedCopy';
 import {
   getCopyLocation,
   resolveFileUri,
@@ -49,10 +49,7 @@ export class ResizedCopyCache {
 
   /** Makes the copy if it is absent, truncated or not a JPEG. */
   getCopy(photo: PhotoFile, size: CopySize): Promise<JpegHeader> {
-    const path = resolveLocation(
-      this.services.fileSystem,
-      getCopyLocation(photo, size),
-    );
+    const path = this.resolveCopyPath(photo, size);
     let copy = this.pendingCopiesByPath.get(path);
     if (copy === undefined) {
       copy = this.findOrCreateCopy(photo, size, path).finally(() =>
@@ -67,13 +64,60 @@ export class ResizedCopyCache {
    * Resizes the original as it is now, without reading or writing the cache.
    * The copy is deleted when `task` settles.
    */
-  async withTemporaryCopy<T>(
+  withTemporaryCopy<T>(
     photo: PhotoFile,
     size: CopySize,
     task: (copy: JpegHeader) => Promise<T>,
   ): Promise<T> {
+    const sourcePath = resolveFileUri(this.services.fileSystem, photo);
+    return this.withResizedFile(sourcePath, size, task);
+  }
+
+  private resolveCopyPath(photo: PhotoFile, size: CopySize): string {
+    return resolveLocation(
+      this.services.fileSystem,
+      getCopyLocation(photo, size),
+    );
+  }
+
+  private async findOrCreateCopy(
+    photo: PhotoFile,
+    size: CopySize,
+    path: string,
+  ): Promise<JpegHeader> {
+    const cachedCopy = await this.findCompleteJpeg(path);
+    if (cachedCopy !== null) {
+      return cachedCopy;
+    }
+    const sourcePath = await this.selectSourcePath(photo, size);
+    return this.withResizedFile(sourcePath, size, async (copy) => {
+      await this.runExclusive(() => this.storeCopy(photo, copy.path, path));
+      return { ...copy, path };
+    });
+  }
+
+  /** Prefers the 1600 px copy, which has a sixth of a 12 MP original's pixels. */
+  private async selectSourcePath(
+    photo: PhotoFile,
+    size: CopySize,
+  ): Promise<string> {
+    const { standard } = COPY_SIZES;
+    const standardCopy =
+      size.longEdgePixels < standard.longEdgePixels
+        ? await this.findCompleteJpeg(this.resolveCopyPath(photo, standard))
+        : null;
+    return (
+      standardCopy?.path ?? resolveFileUri(this.services.fileSystem, photo)
+    );
+  }
+
+  private async withResizedFile<T>(
+    sourcePath: string,
+    size: CopySize,
+    task: (copy: JpegHeader) => Promise<T>,
+  ): Promise<T> {
     const path = await this.limitResizes(() =>
-      this.resizeOriginal(photo, size),
+      this.resizeFile(sourcePath, size),
     );
     try {
       const copy = await this.findCompleteJpeg(path);
@@ -84,20 +128,6 @@ export class ResizedCopyCache {
     } finally {
       await deleteIfExists(this.services.fileSystem, path);
     }
-  }
-
-  private async findOrCreateCopy(
-    photo: PhotoFile,
-    size: CopySize,
-    path: string,
-  ): Promise<JpegHeader> {
-    return (
-      (await this.findCompleteJpeg(path)) ??
-      this.withTemporaryCopy(photo, size, async (copy) => {
-        await this.runExclusive(() => this.storeCopy(photo, copy.path, path));
-        return { ...copy, path };
-      })
-    );
   }
 
   private async findCompleteJpeg(path: string): Promise<JpegHeader | null> {
@@ -111,19 +141,18 @@ export class ResizedCopyCache {
       : null;
   }
 
-  private async resizeOriginal(
-    photo: PhotoFile,
+  private async resizeFile(
+    sourcePath: string,
     size: CopySize,
   ): Promise<string> {
     const { fileSystem, imageResizer } = this.services;
-    const sourcePath = resolveFileUri(fileSystem, photo);
-    const original = await readJpegHeader(fileSystem, sourcePath);
+    const source = await readJpegHeader(fileSystem, sourcePath);
     return imageResizer.resizeImage({
       sourcePath,
-      storedWidth: original.storedWidth,
-      storedHeight: original.storedHeight,
-      orientation: original.orientation,
-      scale: getCopyScale(getUprightSize(original), size),
+      storedWidth: source.storedWidth,
+      storedHeight: source.storedHeight,
+      orientation: source.orientation,
+      scale: getCopyScale(getUprightSize(source), size),
       quality: size.quality,
     });
   }

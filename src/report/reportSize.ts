@@ -102,7 +102,7 @@ export function estimateReportByteSize(
   );
 }
 
-/** A report has stayed above this share of its estimate in every measurement. */
+/** The allowance for an estimate that is too high. */
 const MIN_SHARE_OF_ESTIMATE = 0.8;
 
 /** False only if the existing 1600 px copies alone rule `size` out. */

@@ -3,7 +3,7 @@ import type { Timestamp } from '../models/timestamp';
 import { createParentDirectory } from '../persistence/fileOperations';
 import type { FileSystem } from '../services/DeviceServices';
 import { BYTES_PER_MEGABYTE } from '../utils/quantityFormat';
-import { throwIfCancelled } from './cancellation';
+import { rejectOnCancel, throwIfCancelled } from './cancellation';
 import { embedPhotos } from './embedPhotos';
 import type { ReportContent } from './html/reportContent';
 import { createReportHtml } from './html/reportHtml';
@@ -78,10 +78,8 @@ export async function writeReport(
     { html, widthPoints, heightPoints },
     signal,
   );
-  const base = await createBasePdf(
-    renderedBytes,
-    content,
-    framesByPage,
+  const base = await rejectOnCancel(
+    createBasePdf(renderedBytes, content, framesByPage, signal),
     signal,
   );
 

@@ -7,7 +7,7 @@ import { COPY_SIZES } from '../../src/models/resizedCopy';
 import { createTestJpeg, truncateJpeg } from '../support/createTestJpeg';
 import { setUpReportFixture } from '../support/ReportFixture';
 
-const { thumbnail } = COPY_SIZES;
+const { standard, thumbnail } = COPY_SIZES;
 
 const fixture = setUpReportFixture();
 
@@ -38,6 +38,23 @@ it('does not enlarge a small original', async () => {
   const { autoOrient } = await sharp(await getThumbnailPath(photo)).metadata();
 
   expect(autoOrient).toEqual({ width: 160, height: 120 });
+});
+
+it.each([
+  [
+    'small',
+    'the 1600 px copy',
+    (photo) => fixture.getCopyPath(photo, standard),
+  ],
+  ['high', 'the original', (photo) => fixture.getOriginalPath(photo)],
+])('makes the %s copy from %s', async (sizeName, _, getExpectedPath) => {
+  const photo = await createPhoto();
+  await fixture.resizedCopies.getCopyPath(photo, standard);
+  const resizeImage = spyOnResizer();
+
+  await fixture.resizedCopies.getCopyPath(photo, COPY_SIZES[sizeName]);
+
+  expect(resizeImage.mock.calls[0][0].sourcePath).toBe(getExpectedPath(photo));
 });
 
 it('leaves the original unchanged', async () => {

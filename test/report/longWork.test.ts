@@ -131,6 +131,7 @@ describe('cancelling', () => {
     expect(await outcome).toBeInstanceOf(ReportCancelledError);
     await finishRender();
     await waitUntil(hasNoTemporaryFile);
+    expect(await fixture.listTemporaryFiles()).toEqual([]);
   });
 
   it('does not wait for a resize', async () => {
@@ -172,10 +173,15 @@ describe('a render that does not settle', () => {
     jest.useRealTimers();
   });
 
-  it('times out, and its late file is deleted', async () => {
+  it('times out', async () => {
     expect((await stalledReport.outcome).message).toContain('did not settle');
+  });
+
+  it('has its file deleted if that arrives later', async () => {
     await stalledReport.finishRender();
     await waitUntil(hasNoTemporaryFile);
+
+    expect(await fixture.listTemporaryFiles()).toEqual([]);
   });
 
   it('does not block the next report', async () => {

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import {
   CAMERA_MODEL,
@@ -137,6 +137,21 @@ it('positions photos from the top edge of a page of another height', async () =>
   const [image] = (await embedJpegs([{}])).images;
 
   expect(image.top).toBeCloseTo(expectedImage.top);
+});
+
+it('draws each page its own photo when pages share their resources', async () => {
+  fixture.useBlankRenderer().mockImplementation(async () => {
+    const pdf = await PDFDocument.create();
+    const resources = pdf.context.register(pdf.context.obj({}));
+    for (let index = 0; index < 3; index += 1) {
+      pdf.addPage([612, 792]).node.set(PDFName.Resources, resources);
+    }
+    return fixture.writeTemporaryFile(await pdf.save());
+  });
+
+  const { images } = await embedJpegs([{ width: 100 }, { width: 200 }]);
+
+  expect(images.map(({ pixelWidth }) => pixelWidth)).toEqual([100, 200]);
 });
 
 it('lists every object at its true byte offset', async () => {

@@ -157,6 +157,12 @@ it('keeps the true order in the repeated hour of daylight saving', async () => {
   expect(pageTexts.join()).not.toContain('clock changed');
 });
 
+it('accepts a time with a space and an offset', async () => {
+  const [pageText] = await printCaptures(['2027-03-14 18:00:00+02:00', 'UTC']);
+
+  expect(pageText).toContain('2027-03-14 16:00:00 +00:00');
+});
+
 it('marks a photo from before the inspection was created', async () => {
   const [pageText] = await printCaptures(['2027-03-14T09:39:59Z', 'UTC']);
 

@@ -70,11 +70,11 @@ export function listCoverFacts(content: ReportContent): CoverFact[] {
       ),
     ),
     createOptionalFact(
-      'Device clock',
+      'Clock changes',
       describeFlaggedPages(
         content,
         (photo) => photo.isClockChanged,
-        'It showed an earlier time than at its previous reading',
+        'The device clock had moved back before the shot',
       ),
     ),
     createFact('Created', getCreatedTimestamp(inspection)),

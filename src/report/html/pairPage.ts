@@ -28,7 +28,7 @@ const DESCRIPTION_FONT_SIZE = 13;
 const PAIR_TOP = getFrameTop(BODY_TOP + getLineHeight(HEADING_FONT_SIZE));
 const PAIR_GAP = 14;
 /** Just wide enough for a timestamp with its offset. */
-const SIDE_TEXT_WIDTH = 204;
+const SIDE_TEXT_WIDTH = 208;
 /** Leaves a 3:4 photo its full width. */
 const MAX_COLUMN_TEXT_HEIGHT = 280;
 
