@@ -9,22 +9,19 @@ const TITLE_SUBJECTS: Record<InspectionType, string> = {
   general: 'Inspection',
 };
 
-const FOLLOW_UP_SUFFIX_PATTERN = /, follow-up \d+ \w+ \d+$/;
+const FOLLOW_UP_PREFIX_PATTERN = /^Follow-up(?: (\d+))?: /;
 
 /** `Vehicle 14 Mar 2027` */
 export function suggestTitle(type: InspectionType, now: Timestamp): string {
   return `${TITLE_SUBJECTS[type]} ${formatCalendarDate(now)}`;
 }
 
-/** `Maple Street, follow-up 2 Apr 2028`. Replaces an earlier such suffix. */
-export function suggestFollowUpTitle(
-  baselineTitle: string,
-  now: Timestamp,
-): string {
-  const suffix = `, follow-up ${formatCalendarDate(now)}`;
-  const subject = truncateCharacters(
-    baselineTitle.replace(FOLLOW_UP_SUFFIX_PATTERN, ''),
-    MAX_TITLE_LENGTH - suffix.length,
-  );
-  return `${subject.trimEnd()}${suffix}`;
+/** `Follow-up: Maple Street`, and after that `Follow-up 2: Maple Street`. */
+export function suggestFollowUpTitle(baselineTitle: string): string {
+  const match = FOLLOW_UP_PREFIX_PATTERN.exec(baselineTitle);
+  const prefix = match
+    ? `Follow-up ${Number(match[1] ?? 1) + 1}: `
+    : 'Follow-up: ';
+  const subject = baselineTitle.replace(FOLLOW_UP_PREFIX_PATTERN, '');
+  return truncateCharacters(`${prefix}${subject}`, MAX_TITLE_LENGTH);
 }

@@ -69,7 +69,7 @@ describe('Start follow-up', () => {
     await press('Create');
 
     expectTexts(
-      `${BASELINE_TITLE}, follow-up 14 Mar 2027`,
+      `Follow-up: ${BASELINE_TITLE}`,
       'Unit 4',
       'House/Apartment · 0 photos',
     );

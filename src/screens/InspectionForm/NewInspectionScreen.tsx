@@ -28,7 +28,7 @@ export const NewInspectionScreen = observer(function NewInspectionScreen({
       type={baseline?.type ?? type}
       initialText={{
         title: baseline
-          ? suggestFollowUpTitle(baseline.title, now)
+          ? suggestFollowUpTitle(baseline.title)
           : suggestTitle(type, now),
         locationLabel: baseline?.locationLabel ?? '',
         note: '',
