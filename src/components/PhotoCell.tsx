@@ -15,7 +15,7 @@ import { Thumbnail } from './Thumbnail';
 import { TouchTarget } from './TouchTarget';
 import { Typography } from './Typography';
 
-const OVERLAY_PADDING = 6;
+const OVERLAY_PADDING = 5;
 
 interface PhotoCellProps {
   readonly photo: Photo;
@@ -33,7 +33,7 @@ export const PhotoCell = observer(function PhotoCell({
   onPress,
 }: PhotoCellProps): ReactElement {
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, scale } = useWindowDimensions();
   const { preferences, photoFiles } = useAppStores();
   const timestamp = getCaptureTimestamp(photo);
   const date = formatCalendarDate(timestamp);
@@ -41,10 +41,12 @@ export const PhotoCell = observer(function PhotoCell({
 
   // The time is never wrapped or cut, so its size follows the cell's width.
   const characterCount = Math.max(date.length, time.length);
-  const fontSize = Math.min(
+  const fittedSize = Math.min(
     textStyles.monoOverlay.fontSize * fontScale,
-    (size - 2 * OVERLAY_PADDING - 1) / (characterCount * MONO_ADVANCE_RATIO),
+    (size - 2 * OVERLAY_PADDING) / (characterCount * MONO_ADVANCE_RATIO),
   );
+  // Android rounds the size up to a whole pixel, and then each glyph's width.
+  const fontSize = Math.floor(fittedSize * scale - 0.5) / scale;
   const lineHeight = Math.ceil(fontSize * 1.25);
 
   const label = [

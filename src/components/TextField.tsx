@@ -3,6 +3,7 @@ import {
   type Ref,
   type RefObject,
   useContext,
+  useEffect,
   useRef,
   useState,
 } from 'react';
@@ -52,6 +53,9 @@ export function TextField({
   const container = useRef<ViewInstance>(null);
   const setFocusedField = useContext(FocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
+  // iOS ignores `selectTextOnFocus` for a tap, so one render sets `selection`.
+  const [isSelectingAll, setIsSelectingAll] = useState(false);
+  useEffect(() => setIsSelectingAll(false), [isSelectingAll]);
   const hasError = error !== undefined;
   const activeColor = isFocused ? palette.onPrimaryContainer : palette.outline;
 
@@ -86,11 +90,13 @@ export function TextField({
         aria-label={label}
         accessibilityHint={error}
         value={value}
+        selection={isSelectingAll ? { start: 0, end: value.length } : undefined}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={palette.textSecondary}
         cursorColor={palette.onPrimaryContainer}
         onFocus={() => {
           setIsFocused(true);
+          setIsSelectingAll(inputProps.selectTextOnFocus === true);
           setFocusedField?.(container.current);
         }}
         onBlur={() => {

@@ -56,10 +56,9 @@ export const WholePhoto = observer(function WholePhoto({
           <Image
             source={{ uri: photoFiles.getOriginalUri(photo) }}
             resizeMode="contain"
-            // Android would otherwise decode at the view's size, blurring zoom.
             resizeMethod="none"
             accessibilityIgnoresInvertColors
-            style={StyleSheet.absoluteFill}
+            style={styles.original}
           />
         )}
       </ZoomableView>
@@ -69,4 +68,14 @@ export const WholePhoto = observer(function WholePhoto({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // An image is decoded at its view's size, which would blur the zoom. Android
+  // has `resizeMethod`. iOS needs a larger view, scaled back down.
+  original: {
+    position: 'absolute',
+    left: '-100%',
+    top: '-100%',
+    width: '300%',
+    height: '300%',
+    transform: [{ scale: 1 / 3 }],
+  },
 });

@@ -34,7 +34,7 @@ export type CaptureState =
   | { readonly status: 'idle' | 'capturing' | 'saving' }
   | { readonly status: 'blocked'; readonly blocker: CaptureBlocker }
   /** The shot keeps its file and its time until it is retried or discarded. */
-  | { readonly status: 'unsaved'; readonly shot: Shot };
+  | { readonly status: 'unsaved' | 'retrying'; readonly shot: Shot };
 
 /** The capture flow, one shot at a time. */
 export class CaptureStore {
@@ -76,9 +76,12 @@ export class CaptureStore {
   }
 
   async retryUnsavedShot(): Promise<Photo | null> {
-    return this.state.status === 'unsaved'
-      ? this.saveShot(this.state.shot)
-      : null;
+    if (this.state.status !== 'unsaved') {
+      return null;
+    }
+    const { shot } = this.state;
+    this.setState({ status: 'retrying', shot });
+    return this.saveShot(shot);
   }
 
   async discardUnsavedShot(): Promise<void> {
@@ -154,6 +157,7 @@ export class CaptureStore {
       // No await may come between the camera's result and this clock reading.
       const timestamp = readTimestamp(services.clock);
       const temporaryPath = result.filePath;
+      this.setState({ status: 'saving' });
       return this.saveShot({
         photoFile,
         tipId,
@@ -175,7 +179,6 @@ export class CaptureStore {
 
   private async saveShot(shot: Shot): Promise<Photo | null> {
     const { database, services, toasts } = this.dependencies;
-    this.setState({ status: 'saving' });
     // A retry reuses a stored original: the camera's file may be purged by then.
     let { original } = shot;
     let photo: Photo;

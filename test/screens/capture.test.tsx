@@ -137,6 +137,15 @@ describe('a shot that fails to save', () => {
     expect(getButton('Try again')).not.toBeBusy();
   });
 
+  test('the dialog stays open while a retry is saving', async () => {
+    const device = await failShot();
+    device.faults.holdCall(selectWrite('photos/'));
+
+    await press('Try again');
+
+    expect(getButton('Try again')).toBeBusy();
+  });
+
   test('Discard photo leaves no photo and no file', async () => {
     const device = await failShot();
 

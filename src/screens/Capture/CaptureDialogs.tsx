@@ -14,7 +14,8 @@ export const CaptureDialogs = observer(
     if (state.status === 'blocked') {
       return <CaptureBlockerDialog blocker={state.blocker} />;
     }
-    if (state.status === 'unsaved') {
+    // It stays during a retry: iOS could not present it again while it closes.
+    if (state.status === 'unsaved' || state.status === 'retrying') {
       return <UnsavedShotDialog timestamp={state.shot.timestamp} />;
     }
     if (launch.interruptedInspectionId !== null) {

@@ -21,6 +21,12 @@ import { formatCalendarDate } from '../../utils/timestampFormat';
 import { PhotoStrip } from './PhotoStrip';
 import { SwipeToDelete } from './SwipeToDelete';
 
+/**
+ * Android reports a TalkBack or keyboard press at 0, 0, which gesture-handler's
+ * Pressable counts as outside unless it has a hit slop.
+ */
+const TALKBACK_HIT_SLOP = 1;
+
 interface InspectionCardProps {
   readonly inspection: Inspection;
   readonly onOpen: (inspectionId: string) => void;
@@ -48,6 +54,7 @@ export const InspectionCard = observer(function InspectionCard({
       <Card>
         <Pressable
           accessibilityRole="button"
+          hitSlop={TALKBACK_HIT_SLOP}
           accessibilityLabel={label.join(', ')}
           accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
           onAccessibilityAction={({ nativeEvent }) => {
@@ -81,6 +88,7 @@ export const InspectionCard = observer(function InspectionCard({
           <Pressable
             key={other.id}
             accessibilityRole="button"
+            hitSlop={TALKBACK_HIT_SLOP}
             accessibilityLabel={`${relation}: ${other.title}`}
             onPress={() => onOpen(other.id)}
             style={({ pressed }) => [styles.link, pressed && styles.pressed]}

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     lineHeight: 9,
     color: lightPalette.text,
   },
-  image: { flexShrink: 1, width: '100%', marginTop: 3 },
+  image: { alignSelf: 'center', flexShrink: 1, width: '100%', marginTop: 3 },
 });

@@ -118,3 +118,9 @@ test.each([
 
   expect(elements).toMatchObject([{ path: `${directory}/` }]);
 });
+
+test('a right-to-left system language does not mirror the layout', () => {
+  const [application] = readElements(MANIFEST_PATH, 'application');
+
+  expect(application['android:supportsRtl']).toBe('false');
+});
