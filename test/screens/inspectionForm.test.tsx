@@ -116,6 +116,16 @@ describe('New inspection', () => {
 
     expectTexts('Mine', 'House/Apartment · 0 photos');
   });
+
+  test('a retry that succeeds removes the failure message', async () => {
+    const device = await launchOnNewForm();
+    device.faults.failCall('storage.multiSet');
+    await press('Create');
+
+    await press('Create');
+
+    expectNoText(SAVE_FAILURE);
+  });
 });
 
 describe('field errors', () => {
