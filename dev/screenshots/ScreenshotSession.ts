@@ -7,6 +7,7 @@ import type { PhoneVariant } from './variants';
 const KEYBOARD_HEIGHT = 336;
 const SMALL_KEYBOARD_HEIGHT = 253;
 const ANIMATION_MILLISECONDS = 450;
+const SAVED_TOAST = /^Saved /;
 
 export interface Scenario {
   readonly name: string;
@@ -66,6 +67,10 @@ export class ScreenshotSession {
     await this.page.getByText(text).filter({ visible: true }).first().waitFor();
   }
 
+  async waitForToastToClose(): Promise<void> {
+    await this.page.getByText(SAVED_TOAST).waitFor({ state: 'detached' });
+  }
+
   async goBack(): Promise<void> {
     await this.pressControl(/back$/i);
   }
@@ -111,7 +116,7 @@ export class ScreenshotSession {
   ): Promise<void> {
     await this.pressControl(name);
     await this.phone.takeShot(sourceName);
-    await this.waitForText(/^Saved /);
+    await this.waitForText(SAVED_TOAST);
   }
 
   /** The preview has no keyboard, so this shortens the viewport instead. */

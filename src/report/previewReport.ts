@@ -1,7 +1,7 @@
 import type { ReportOptions } from '../models/report';
 import { resolveFileUri } from '../persistence/fileLocations';
+import type { FileSystem } from '../services/DeviceServices';
 import { readByteSizes } from './readByteSizes';
-import type { ReportServices } from './reportJob';
 import {
   countSkippedPhotos,
   dropUnreadablePhotos,
@@ -20,7 +20,7 @@ import type { ReportPreview, ReportSource } from './reportTypes';
  * non-empty original that is not a JPEG is found only by `writeReport`.
  */
 export async function previewReport(
-  { fileSystem }: Pick<ReportServices, 'fileSystem' | 'resizedCopies'>,
+  fileSystem: FileSystem,
   source: ReportSource,
   options: ReportOptions,
 ): Promise<ReportPreview> {

@@ -46,7 +46,7 @@ export async function writeReport(
   const { source, options, outputPath, signal, onProgress } = request;
   const job: ReportJob = { ...services, signal, onProgress };
 
-  const preview = await previewReport(services, source, options);
+  const preview = await previewReport(fileSystem, source, options);
   await checkFreeSpace(fileSystem, preview.estimatedByteSize);
   const { missingPhotos, changedPhotos } = await verifyOriginals(
     job,

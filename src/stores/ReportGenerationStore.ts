@@ -53,14 +53,10 @@ export class ReportGenerationStore {
     inspectionId: string,
     options: ReportOptions,
   ): Promise<ReportPreview | null> {
-    const { services, resizedCopies } = this.dependencies;
+    const { services } = this.dependencies;
     try {
       const source = await this.loadSource(inspectionId);
-      return await previewReport(
-        { fileSystem: services.fileSystem, resizedCopies },
-        source,
-        options,
-      );
+      return await previewReport(services.fileSystem, source, options);
     } catch (error) {
       services.application.logError(error);
       return null;

@@ -131,11 +131,10 @@ class ReportFixture {
   }
 
   previewReport(source, options = {}) {
-    return previewReport(
-      { ...this.backends, resizedCopies: this.resizedCopies },
-      source,
-      { ...DEFAULT_REPORT_OPTIONS, ...options },
-    );
+    return previewReport(this.backends.fileSystem, source, {
+      ...DEFAULT_REPORT_OPTIONS,
+      ...options,
+    });
   }
 
   /** `request` overrides any field of the request, and `countryCode`. */

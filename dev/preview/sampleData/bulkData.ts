@@ -4,7 +4,7 @@ import { device } from '../deviceClient';
 import { Seeder } from './Seeder';
 
 const MINUTES_PER_DAY = 24 * 60;
-const SMALL_LONG_EDGE_PIXELS = 480;
+const SMALL_LONG_EDGE_PIXELS = 1024;
 const TITLE_PREFIXES = {
   house: 'Apartment',
   vehicle: 'Van',

@@ -62,6 +62,7 @@ export const DETAIL_SCENARIOS: readonly Scenario[] = [
       await session.saveScreenshots('inspections-file-missing');
       await session.openInspection(VEHICLE_TITLE);
       await session.capturePhoto('Capture');
+      await session.waitForToastToClose();
       await session.scrollToHeading('Photos');
       await session.saveScreenshots('detail-grid');
       await session.scrollBy(5000);
@@ -84,7 +85,7 @@ export const DETAIL_SCENARIOS: readonly Scenario[] = [
       await session.pressControl(/300 photos/);
       await session.saveScreenshots('detail-300');
       await session.pressControl('Generate report');
-      await session.waitForText('301 pages');
+      await session.waitForText('Too large for email');
       await session.saveScreenshots('report-too-large');
     },
   },

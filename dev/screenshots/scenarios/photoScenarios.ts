@@ -52,6 +52,7 @@ export const PHOTO_SCENARIOS: readonly Scenario[] = [
       await session.saveScreenshots('follow-up-shot-list');
       await session.capturePhoto('Retake');
       await session.saveScreenshots('follow-up-retaken');
+      await session.waitForToastToClose();
       await session.pressControl('Compare');
       await session.saveScreenshots('follow-up-compare');
       await session.pressControl('Next photo');

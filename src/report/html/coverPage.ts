@@ -1,5 +1,6 @@
 import { getTipCoverage, groupCoverageByArea } from '../../data/tipCoverage';
 import { INSPECTION_TYPE_LABELS } from '../../models/inspection';
+import { BRAND_MARK } from '../../theme/brandMark';
 import { lightPalette as palette } from '../../theme/palettes';
 import { formatCount } from '../../utils/quantityFormat';
 import {
@@ -53,9 +54,9 @@ const SIGNATURE_LABEL_HEIGHT = 56;
 const SIGNATURE_HEIGHT = 48;
 
 const LOGO = markup`<svg width="28" height="28" viewBox="0 0 100 100" fill="none" stroke="${palette.text}" stroke-linecap="round" stroke-linejoin="round">
-  <path stroke-width="8" d="M4 27V18A14 14 0 0 1 18 4H27M73 4H82A14 14 0 0 1 96 18V27M96 73V82A14 14 0 0 1 82 96H73M27 96H18A14 14 0 0 1 4 82V73"/>
-  <circle cx="50" cy="50" r="28" fill="${palette.primary}" stroke="none"/>
-  <path stroke-width="6.5" d="M50 35.5V50.5L60 57"/>
+  <path stroke-width="${BRAND_MARK.cornersWidth}" d="${BRAND_MARK.cornersPath}"/>
+  <circle cx="50" cy="50" r="${BRAND_MARK.faceRadius}" fill="${palette.primary}" stroke="none"/>
+  <path stroke-width="${BRAND_MARK.handsWidth}" d="${BRAND_MARK.handsPath}"/>
 </svg>`;
 
 export function createCoverPage(content: ReportContent): Markup {
