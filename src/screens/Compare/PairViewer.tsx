@@ -21,7 +21,7 @@ import { formatScreenTimestamp } from '../../utils/timestampFormat';
 import { PairHalf } from './PairHalf';
 
 /** The height of the header, the description and the footer together. */
-const RESERVED_HEIGHT = 300;
+const RESERVED_HEIGHT = 310;
 const MIN_PAGER_HEIGHT = 330;
 
 interface PairViewerProps {
