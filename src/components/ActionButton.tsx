@@ -5,6 +5,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { useIsPressDelayOver } from '../hooks/useIsPressDelayOver';
 import { useSingleFlight } from '../hooks/useSingleFlight';
 import {
   BUTTON_HEIGHT,
@@ -47,6 +48,8 @@ interface ActionButtonProps {
   readonly isCompact?: boolean;
   readonly isDisabled?: boolean;
   readonly isLoading?: boolean;
+  /** Set on a button that can appear where the user has just tapped. */
+  readonly hasPressDelay?: boolean;
   readonly accessibilityLabel?: string;
   readonly style?: StyleProp<ViewStyle>;
 }
@@ -59,17 +62,19 @@ export function ActionButton({
   isCompact = false,
   isDisabled = false,
   isLoading = false,
+  hasPressDelay = false,
   accessibilityLabel = label,
   style,
 }: ActionButtonProps): ReactElement {
   const palette = usePalette();
+  const isPressDelayOver = useIsPressDelayOver(hasPressDelay);
   const { isRunning, runAction } = useSingleFlight(onPress);
   const { content, fill, border }: ButtonColors = APPEARANCES[appearance];
   return (
     <TouchTarget
       aria-label={accessibilityLabel}
       aria-busy={isRunning || isLoading}
-      disabled={isDisabled}
+      disabled={isDisabled || !isPressDelayOver}
       onPress={runAction}
       style={[
         styles.button,

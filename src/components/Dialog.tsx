@@ -10,6 +10,7 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsNarrow } from '../hooks/useIsNarrow';
+import { useIsPressDelayOver } from '../hooks/useIsPressDelayOver';
 import { radius, space } from '../theme/metrics';
 import type { Tone } from '../theme/tones';
 import { usePalette } from '../theme/usePalette';
@@ -49,6 +50,7 @@ export function Dialog({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isPressDelayOver = useIsPressDelayOver(true);
   const isNarrow = useIsNarrow();
   const isCentered = icon !== undefined && !isNarrow;
   return (
@@ -63,6 +65,7 @@ export function Dialog({
       <Pressable
         aria-hidden
         focusable={false}
+        disabled={!isPressDelayOver}
         onPress={onClose}
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
       />

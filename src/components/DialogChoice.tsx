@@ -7,6 +7,7 @@ interface DialogChoiceProps {
   readonly cancelLabel?: string;
   readonly onCancel: () => unknown;
   readonly isDestructive?: boolean;
+  readonly isCancelDestructive?: boolean;
   readonly isConfirmDisabled?: boolean;
 }
 
@@ -17,6 +18,7 @@ export function DialogChoice({
   cancelLabel = 'Cancel',
   onCancel,
   isDestructive = false,
+  isCancelDestructive = false,
   isConfirmDisabled = false,
 }: DialogChoiceProps): ReactElement {
   return (
@@ -25,9 +27,15 @@ export function DialogChoice({
         label={confirmLabel}
         appearance={isDestructive ? 'danger' : 'primary'}
         isDisabled={isConfirmDisabled}
+        hasPressDelay
         onPress={onConfirm}
       />
-      <ActionButton label={cancelLabel} appearance="plain" onPress={onCancel} />
+      <ActionButton
+        label={cancelLabel}
+        appearance={isCancelDestructive ? 'dangerPlain' : 'plain'}
+        hasPressDelay
+        onPress={onCancel}
+      />
     </>
   );
 }

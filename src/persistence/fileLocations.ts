@@ -11,7 +11,7 @@ export interface FileLocation {
   readonly path: string;
 }
 
-export const PHOTOS_DIRECTORY: FileLocation = {
+const PHOTOS_DIRECTORY: FileLocation = {
   root: 'documents',
   path: 'photos',
 };

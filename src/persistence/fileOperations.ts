@@ -9,11 +9,15 @@ export async function deleteIfExists(
   }
 }
 
+export function getParentDirectory(path: string): string {
+  return path.slice(0, path.lastIndexOf('/'));
+}
+
 export function createParentDirectory(
   fileSystem: FileSystem,
   path: string,
 ): Promise<void> {
-  return fileSystem.mkdir(path.slice(0, path.lastIndexOf('/')));
+  return fileSystem.mkdir(getParentDirectory(path));
 }
 
 export async function readDirectoryIfExists(

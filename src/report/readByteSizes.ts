@@ -1,4 +1,7 @@
-import { readDirectoryIfExists } from '../persistence/fileOperations';
+import {
+  getParentDirectory,
+  readDirectoryIfExists,
+} from '../persistence/fileOperations';
 import type { FileSystem } from '../services/DeviceServices';
 
 /**
@@ -9,9 +12,7 @@ export async function readByteSizes(
   fileSystem: FileSystem,
   paths: readonly string[],
 ): Promise<number[]> {
-  const directories = new Set(
-    paths.map((path) => path.slice(0, path.lastIndexOf('/'))),
-  );
+  const directories = new Set(paths.map(getParentDirectory));
   const byteSizesByPath = new Map<string, number>();
   for (const directory of directories) {
     for (const entry of await readDirectoryIfExists(fileSystem, directory)) {

@@ -1,4 +1,5 @@
 import { findTip } from '../data/tipCatalog';
+import { findBaselinePhoto } from '../models/pairing';
 import type { Photo } from '../models/photo';
 import type { ReportOptions } from '../models/report';
 import type { ReportPage, ReportSource } from './reportTypes';
@@ -9,15 +10,6 @@ export function compareCaptureTimes(first: Photo, second: Photo): number {
 
 function getTipOrder(photo: Photo): number {
   return findTip(photo.tipId)?.order ?? Number.MAX_SAFE_INTEGER;
-}
-
-export function findBaselinePhoto(
-  { baseline }: ReportSource,
-  photo: Photo,
-): Photo | null {
-  return (
-    baseline?.photos.find(({ id }) => id === photo.baselinePhotoId) ?? null
-  );
 }
 
 /** The pages after the cover, before any file is checked. */
@@ -39,7 +31,9 @@ export function planPages(
     .map(({ photo }) => ({
       photo,
       baselinePhoto:
-        layout === 'paired' ? findBaselinePhoto(source, photo) : null,
+        layout === 'paired'
+          ? (findBaselinePhoto(photo, source.baseline?.photos ?? []) ?? null)
+          : null,
     }));
 }
 

@@ -57,6 +57,8 @@ export class CaptureStore {
       return null;
     }
     this.setState({ status: 'capturing' });
+    // The last photo's "Saved" must not read as the result of this one.
+    this.dependencies.toasts.dismiss();
     try {
       const blocker = await this.findBlocker(request);
       if (blocker) {

@@ -146,6 +146,16 @@ describe('a shot that fails to save', () => {
     expect(getButton('Try again')).toBeBusy();
   });
 
+  test('the previous photo\'s "Saved" is gone', async () => {
+    const { device } = await launchOnDetail({ type: 'general' });
+    await press('Capture');
+    device.faults.failCall('fileSystem.copyFile');
+
+    await press('Capture');
+
+    expectNoText(/^Saved /);
+  });
+
   test('Discard photo leaves no photo and no file', async () => {
     const device = await failShot();
 

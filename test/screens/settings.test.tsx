@@ -1,3 +1,4 @@
+import { PRESS_DELAY_MILLISECONDS } from '../../src/hooks/useIsPressDelayOver';
 import type { FakeDevice } from '../fakes/FakeDevice';
 import { generateReport, launchOnDetail, openTab } from '../support/appFlows';
 import { advanceTimers, renderApp } from '../support/renderApp';
@@ -77,6 +78,7 @@ describe('with stored data', () => {
 
   test('Delete all data stays disabled until DELETE is typed', async () => {
     await press('Delete all data');
+    await advanceTimers(PRESS_DELAY_MILLISECONDS);
     expect(getButton('Delete everything')).toBeDisabled();
 
     await enterText(CONFIRMATION_LABEL, 'DELET');

@@ -4,7 +4,7 @@ import { App } from '../../src/App';
 import type { DeviceServices } from '../../src/services/DeviceServices';
 import { FakeDevice } from '../fakes/FakeDevice';
 
-export const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 let currentDevice: FakeDevice;
 

@@ -1,6 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import type { TestInstance } from 'test-renderer';
-import { runUntilIdle } from './renderApp';
+import { PRESS_DELAY_MILLISECONDS } from '../../src/hooks/useIsPressDelayOver';
+import { advanceTimers, runUntilIdle } from './renderApp';
+
+const DOUBLE_TAP_GAP_MILLISECONDS = 300;
 
 export type Name = string | RegExp;
 
@@ -34,16 +37,31 @@ export function getField(label: string): TestInstance {
   return withinTopLayer().getByLabelText(label);
 }
 
+/** A user reads a button that has just appeared before pressing it. */
+async function waitForPressDelay(element: TestInstance): Promise<void> {
+  if (element.props.accessibilityState?.disabled) {
+    await advanceTimers(PRESS_DELAY_MILLISECONDS);
+  }
+}
+
 /** A name selects a button. */
-export function press(target: Name | TestInstance): Promise<void> {
+export async function press(target: Name | TestInstance): Promise<void> {
   const isName = typeof target === 'string' || target instanceof RegExp;
   const element = isName ? getButton(target) : target;
+  await waitForPressDelay(element);
   return runUntilIdle(() => fireEvent.press(element));
 }
 
+/** The second tap of a double tap, on a button that the first one revealed. */
+export async function pressImmediately(name: Name): Promise<void> {
+  await advanceTimers(DOUBLE_TAP_GAP_MILLISECONDS);
+  return runUntilIdle(() => fireEvent.press(getButton(name)));
+}
+
 /** Both taps arrive before the next render, as they can on a busy phone. */
-export function pressTwice(name: Name): Promise<void> {
+export async function pressTwice(name: Name): Promise<void> {
   const button = getButton(name);
+  await waitForPressDelay(button);
   // `fireEvent` is asynchronous, so the first tap's work could finish first.
   return runUntilIdle(() => {
     button.props.onClick({});

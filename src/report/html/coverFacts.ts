@@ -2,6 +2,7 @@ import {
   getCreatedTimestamp,
   getFinalizedTimestamp,
 } from '../../models/inspection';
+import { findBaselinePhoto, isRetaken } from '../../models/pairing';
 import { getCaptureTimestamp, type Photo } from '../../models/photo';
 import type { Timestamp } from '../../models/timestamp';
 import { formatCount } from '../../utils/quantityFormat';
@@ -9,7 +10,6 @@ import { formatReportTimestamp } from '../../utils/timestampFormat';
 import {
   compareCaptureTimes,
   countSkippedPhotos,
-  findBaselinePhoto,
   getPageNumber,
   listPhotos,
 } from '../reportPages';
@@ -119,13 +119,10 @@ function describeComparison(
   const pairCount = pages.filter(({ baselinePhoto }) => baselinePhoto).length;
   const newDamageCount = pages.filter(
     ({ photo }) =>
-      photo.isDamage && !findBaselinePhoto(source, photo)?.isDamage,
+      photo.isDamage && !findBaselinePhoto(photo, baseline.photos)?.isDamage,
   ).length;
-  const retakenIds = new Set(
-    source.photos.map(({ baselinePhotoId }) => baselinePhotoId),
-  );
   const notRetakenCount = baseline.inspection.photoIds.filter(
-    (photoId) => !retakenIds.has(photoId),
+    (photoId) => !isRetaken(photoId, source.photos),
   ).length;
   return [
     formatCount(pairCount, 'pair'),

@@ -14,7 +14,7 @@ export interface Rectangle {
  * corner, while photos stay where the app draws them. Every clearance allows
  * for it.
  */
-export const MAX_TEXT_SCALE = 1.07;
+const MAX_TEXT_SCALE = 1.07;
 
 export const PAGE_MARGIN = 56;
 /** Below the running head. */

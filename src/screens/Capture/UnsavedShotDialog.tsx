@@ -28,6 +28,7 @@ export const UnsavedShotDialog = observer(function UnsavedShotDialog({
         <DialogChoice
           confirmLabel="Try again"
           cancelLabel="Discard photo"
+          isCancelDestructive
           onConfirm={() => capture.retryUnsavedShot()}
           onCancel={() => capture.discardUnsavedShot()}
         />

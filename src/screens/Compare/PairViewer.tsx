@@ -13,6 +13,7 @@ import { findTip } from '../../data/tipCatalog';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useGoBack } from '../../hooks/useGoBack';
 import { usePhotoPaging } from '../../hooks/usePhotoPaging';
+import { findBaselinePhoto } from '../../models/pairing';
 import { getCaptureTimestamp, type Photo } from '../../models/photo';
 import type { StackNavigation } from '../../navigation/routes';
 import { space } from '../../theme/metrics';
@@ -47,9 +48,7 @@ export const PairViewer = observer(function PairViewer({
   if (!photo) {
     return <ScreenFrame />;
   }
-  const findBaselinePhoto = (retake: Photo): Photo | undefined =>
-    baselinePhotos.find(({ id }) => id === retake.baselinePhotoId);
-  const baselinePhoto = findBaselinePhoto(photo);
+  const baselinePhoto = findBaselinePhoto(photo, baselinePhotos);
   const describeHalf = (half: Photo | undefined): string =>
     half
       ? [
@@ -92,7 +91,7 @@ export const PairViewer = observer(function PairViewer({
             <View style={styles.pair}>
               <PairHalf
                 label="Before"
-                photo={findBaselinePhoto(retake)}
+                photo={findBaselinePhoto(retake, baselinePhotos)}
                 isActive={isActive}
               />
               <PairHalf label="After" photo={retake} isActive={isActive} />

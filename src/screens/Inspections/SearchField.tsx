@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { MIN_TOUCH_SIZE, radius, space } from '../../theme/metrics';
 import { inputTextStyle, MAX_FONT_SCALE } from '../../theme/textStyles';
 import { usePalette } from '../../theme/usePalette';
@@ -16,12 +17,13 @@ export function SearchField({
   onChange,
 }: SearchFieldProps): ReactElement {
   const palette = usePalette();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={[styles.field, { backgroundColor: palette.surfaceMuted }]}>
       <Icon name="search-outline" size={18} color="textSecondary" />
       <TextInput
         aria-label="Search inspections"
-        placeholder="Search title, location or note"
+        placeholder={isTextLarge ? 'Search' : 'Search title, location or note'}
         placeholderTextColor={palette.textSecondary}
         cursorColor={palette.onPrimaryContainer}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

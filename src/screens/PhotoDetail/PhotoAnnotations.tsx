@@ -9,6 +9,7 @@ import { ToggleRow } from '../../components/ToggleRow';
 import { findTip } from '../../data/tipCatalog';
 import { useAppStores } from '../../hooks/useAppStores';
 import type { OpenedInspection } from '../../hooks/useOpenedInspection';
+import { findBaselinePhoto } from '../../models/pairing';
 import {
   getCaptureTimestamp,
   type Photo,
@@ -33,9 +34,7 @@ export const PhotoAnnotations = observer(function PhotoAnnotations({
   const navigation = useNavigation<StackNavigation>();
   const { photos, preferences } = useAppStores();
   const [chooser, setChooser] = useState<'tip' | 'pairing' | null>(null);
-  const baselinePhoto = baselinePhotos.find(
-    ({ id }) => id === photo.baselinePhotoId,
-  );
+  const baselinePhoto = findBaselinePhoto(photo, baselinePhotos);
 
   function annotatePhoto(annotation: PhotoAnnotation): void {
     setChooser(null);

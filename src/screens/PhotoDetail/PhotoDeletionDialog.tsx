@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { DeletionDialog } from '../../components/DeletionDialog';
 import { useAppStores } from '../../hooks/useAppStores';
+import { isRetaken } from '../../models/pairing';
 import type { Photo } from '../../models/photo';
 
 interface PhotoDeletionDialogProps {
@@ -17,11 +18,7 @@ export const PhotoDeletionDialog = observer(function PhotoDeletionDialog({
   const { inspections, photos } = useAppStores();
   const followUp = inspections
     .getFollowUps(photo.inspectionId)
-    .find(({ id }) =>
-      photos
-        .getPhotos(id)
-        .some(({ baselinePhotoId }) => baselinePhotoId === photo.id),
-    );
+    .find(({ id }) => isRetaken(photo.id, photos.getPhotos(id)));
   return (
     <DeletionDialog
       subject="photo"

@@ -36,6 +36,7 @@ export const GenerationProgress = observer(
         </Typography>
         <ActionButton
           label="Cancel"
+          hasPressDelay
           appearance="outline"
           onPress={() => reportGeneration.cancelGeneration()}
         />

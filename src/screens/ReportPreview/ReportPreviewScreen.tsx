@@ -66,6 +66,7 @@ export const ReportPreviewScreen = observer(function ReportPreviewScreen({
       )}
       <ActionButton
         label="Generate"
+        hasPressDelay
         icon="share-outline"
         onPress={generateReport}
       />

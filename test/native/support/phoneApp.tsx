@@ -26,7 +26,11 @@ export async function renderPhoneApp() {
 /** A tab has the role `button` on iOS and `tab` on Android. */
 export async function pressButton(name: string | RegExp) {
   await fireEvent.press(
-    await screen.findByRole(/^(button|tab)$/, { name }, WAIT_OPTIONS),
+    await screen.findByRole(
+      /^(button|tab)$/,
+      { name, disabled: false },
+      WAIT_OPTIONS,
+    ),
   );
 }
 

@@ -4,6 +4,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { Card } from '../../../components/Card';
 import { rowStyles } from '../../../components/rowStyles';
 import { Typography } from '../../../components/Typography';
+import { isRetaken } from '../../../models/pairing';
 import type { Photo } from '../../../models/photo';
 import { space } from '../../../theme/metrics';
 import { NextRetakePanel } from './NextRetakePanel';
@@ -27,8 +28,7 @@ export function RetakeGuide({
   onCompare,
   onOpenReport,
 }: RetakeGuideProps): ReactElement {
-  const retakenIds = new Set(photos.map((photo) => photo.baselinePhotoId));
-  const openPhotos = baselinePhotos.filter(({ id }) => !retakenIds.has(id));
+  const openPhotos = baselinePhotos.filter(({ id }) => !isRetaken(id, photos));
   const retakenCount = baselinePhotos.length - openPhotos.length;
   const walk = useWalk(openPhotos);
   const nextPhoto = onRetake && walk.nextStep;
