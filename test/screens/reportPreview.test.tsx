@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { PRESS_DELAY_MILLISECONDS } from '../../src/hooks/useIsPressDelayOver';
 import { FakeDevice } from '../fakes/FakeDevice';
 import { getReportPages } from '../fakes/scenarios';
 import { type InspectionSeed, seedInspection } from '../fakes/seedData';
@@ -227,6 +228,7 @@ describe('while generating', () => {
       expectTexts('Laying out the pages');
 
       await cancel();
+      await advanceTimers(PRESS_DELAY_MILLISECONDS);
       expect(getButton(nextButtonName)).toBeEnabled();
       await runUntilIdle(render.release);
 

@@ -9,6 +9,7 @@ import { INSPECTION_TYPE_ICONS } from '../../components/inspectionTypeIcons';
 import { rowStyles } from '../../components/rowStyles';
 import { STATUS_LABELS, StatusBadge } from '../../components/StatusBadge';
 import { Typography } from '../../components/Typography';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useRelatedInspections } from '../../hooks/useRelatedInspections';
 import {
   getCreatedTimestamp,
@@ -40,6 +41,7 @@ export const InspectionCard = observer(function InspectionCard({
 }: InspectionCardProps): ReactElement {
   const { id, title, type, status, photoIds } = inspection;
   const related = useRelatedInspections(inspection);
+  const hasSecondRow = useIsNarrow() || photoIds.length > 0;
   const photoCount = formatCount(photoIds.length, 'photo');
   const createdDate = formatCalendarDate(getCreatedTimestamp(inspection));
   const label = [
@@ -75,9 +77,9 @@ export const InspectionCard = observer(function InspectionCard({
                 {`${photoCount} · ${createdDate}`}
               </Typography>
             </View>
-            {photoIds.length === 0 && <StatusBadge status={status} />}
+            {!hasSecondRow && <StatusBadge status={status} />}
           </View>
-          {photoIds.length > 0 && (
+          {hasSecondRow && (
             <View style={styles.photos}>
               <PhotoStrip inspection={inspection} />
               <StatusBadge status={status} />
