@@ -9,6 +9,7 @@ interface DialogChoiceProps {
   readonly isDestructive?: boolean;
   readonly isCancelDestructive?: boolean;
   readonly isConfirmDisabled?: boolean;
+  readonly isConfirmLoading?: boolean;
 }
 
 /** The two buttons of a dialog that asks a question. */
@@ -20,6 +21,7 @@ export function DialogChoice({
   isDestructive = false,
   isCancelDestructive = false,
   isConfirmDisabled = false,
+  isConfirmLoading = false,
 }: DialogChoiceProps): ReactElement {
   return (
     <>
@@ -27,6 +29,7 @@ export function DialogChoice({
         label={confirmLabel}
         appearance={isDestructive ? 'danger' : 'primary'}
         isDisabled={isConfirmDisabled}
+        isLoading={isConfirmLoading}
         hasPressDelay
         onPress={onConfirm}
       />

@@ -80,11 +80,6 @@ textarea {
   resize: none;
 }
 
-/* An open dialog moves the focus to its backdrop. */
-[aria-hidden]:focus-visible {
-  outline: none;
-}
-
 img {
   -webkit-user-drag: none;
 }

@@ -122,6 +122,12 @@ export const DETAIL_SCENARIOS: readonly Scenario[] = [
       await session.saveScreenshots('capture-save-failed');
       await controls.setConditions({ fileDelayMilliseconds: 30_000 });
       await session.pressControl('Try again');
+      await session.saveScreenshots('capture-retrying');
+      await session.phone.relaunch();
+      await session.pressControl('OK');
+      await session.pressControl('Capture');
+      await takeShot();
+      await session.waitForText('Saving…');
       await session.saveScreenshots('capture-saving');
     },
   },

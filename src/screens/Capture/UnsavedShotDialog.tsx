@@ -27,6 +27,7 @@ export const UnsavedShotDialog = observer(function UnsavedShotDialog({
       actions={
         <DialogChoice
           confirmLabel="Try again"
+          isConfirmLoading={capture.state.status === 'retrying'}
           cancelLabel="Discard photo"
           isCancelDestructive
           onConfirm={() => capture.retryUnsavedShot()}
